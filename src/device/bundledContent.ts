@@ -1,0 +1,6 @@
+/** Output of `npm run packs` that ships inside the app. */
+export interface BundledContent {
+  catalogJson: string;
+  /** Pack file text by the catalog's `file` name. */
+  packFiles: Record<string, string>;
+}

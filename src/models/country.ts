@@ -1,0 +1,15 @@
+import { borders, feature, iso1A2Code } from '@rapideditor/country-coder';
+import type { Coordinates } from './location';
+
+/** Returns null on the high seas. */
+export function findCountryCode({ lat, lon }: Coordinates): string | null {
+  return iso1A2Code([lon, lat], { level: 'territory' });
+}
+
+export function getCountryName(countryCode: string): string {
+  return feature(countryCode)?.properties.nameEn ?? countryCode;
+}
+
+export function listCountryCodes(): string[] {
+  return borders.features.flatMap(region => region.properties.iso1A2 ?? []);
+}

@@ -1,0 +1,6 @@
+export type StorageFailure =
+  | 'keystoreUnavailable'
+  | 'keyMissing'
+  | 'databaseUnreadable'
+  | 'databaseTooNew'
+  | 'diskFull';
