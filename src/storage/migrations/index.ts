@@ -1,0 +1,5 @@
+import type { Migration } from '../migrateDatabase';
+import { initialMigration } from './001-initial';
+
+/** Append only: a released migration never changes. The database version is the length. */
+export const MIGRATIONS: readonly Migration[] = [initialMigration];

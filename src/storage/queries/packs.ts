@@ -1,0 +1,57 @@
+import { eq } from 'drizzle-orm';
+import type { Guide } from '../../models/guide';
+import type { Database, Orm } from '../Database';
+import { chunksTable, guidesTable, packsTable } from '../schema/packs';
+
+export type InstalledPack = typeof packsTable.$inferSelect;
+
+export function readInstalledPacks(orm: Orm): Promise<InstalledPack[]> {
+  return orm.select().from(packsTable).all();
+}
+
+/** Also deletes the pack's guides and chunks, by cascade. */
+export async function deletePack(orm: Orm, packId: string): Promise<void> {
+  await orm.delete(packsTable).where(eq(packsTable.id, packId));
+}
+
+/** Replaces any installed version in one transaction. */
+export function writePack(
+  database: Database,
+  pack: InstalledPack,
+  guides: Guide[],
+): Promise<void> {
+  return database.runTransaction(async transaction => {
+    await deletePack(transaction, pack.id);
+    await transaction.insert(packsTable).values(pack);
+    await transaction
+      .insert(guidesTable)
+      .values(guides.map(guide => ({ id: guide.id, packId: pack.id, guide })));
+    for (const guide of guides) {
+      await transaction.insert(chunksTable).values(
+        guide.sections.map(section => ({
+          id: `${guide.id}#${section.id}`,
+          guideId: guide.id,
+          sectionId: section.id,
+          text: section.body,
+        })),
+      );
+    }
+  });
+}
+
+export async function readGuide(
+  orm: Orm,
+  guideId: string,
+): Promise<Guide | null> {
+  const row = await orm
+    .select()
+    .from(guidesTable)
+    .where(eq(guidesTable.id, guideId))
+    .get();
+  return row?.guide ?? null;
+}
+
+export async function readAllGuides(orm: Orm): Promise<Guide[]> {
+  const rows = await orm.select().from(guidesTable).orderBy(guidesTable.id);
+  return rows.map(row => row.guide);
+}
