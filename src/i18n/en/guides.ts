@@ -1,0 +1,37 @@
+export const guides = {
+  introduction:
+    'Install packs now. They then work with no signal, and the assistant answers from them.',
+  catalogFailed:
+    'The online library did not answer. Packs install from the copy inside the app.',
+  packTitle: 'Knowledge pack',
+  guideTitle: 'Guide',
+  basedOn: 'Based on {{authority}}',
+  packFacts_one: '{{count}} guide · {{size}} · version {{version}}',
+  packFacts_other: '{{count}} guides · {{size}} · version {{version}}',
+  state: {
+    available: 'Available',
+    installed: 'Installed',
+    updateAvailable: 'Update available',
+    failed: 'Failed',
+  },
+  updateFailed: 'Update failed',
+  olderVersionWorks: 'Version {{version}} is installed and still works.',
+  download: 'Download',
+  install: 'Install',
+  update: 'Update',
+  useBundledCopy: 'Use the copy in the app',
+  deletePack: 'Delete pack',
+  deleteTitle: 'Delete {{title}}?',
+  deleteMessage: 'The assistant will no longer answer from these guides.',
+  guideListTitle: 'Guides in this pack',
+  installToRead: 'Install the pack to read its guides.',
+  source: 'Source',
+  verifiedAt: 'Last verified against the source on {{date}}',
+  coversCountry: 'Covers: {{country}}',
+  disclaimer:
+    'A model-written summary. No clinician has reviewed it, and its sources have not endorsed it.',
+  missingTitle: 'This guide is not installed',
+  missingMessage: 'It is in the {{title}} pack.',
+  removedMessage: 'It is not in any pack in the library.',
+  openLibrary: 'Go to Guides',
+};

@@ -1,0 +1,26 @@
+export const permissions = {
+  turnOn: 'Turn on in Settings',
+  on: 'On',
+  off: 'Off',
+  location: {
+    name: 'Location',
+    purpose: 'Nearby help, alerts and your SOS position',
+    notice: 'Location is off, so Holdfast cannot tell where you are.',
+  },
+  bluetooth: {
+    name: 'Bluetooth',
+    purpose: 'SOS between phones, and the stick',
+    notice: 'Bluetooth is not allowed, so an SOS cannot be sent or received.',
+  },
+  notifications: {
+    name: 'Notifications',
+    purpose: 'Severe alerts and a nearby SOS',
+    notice:
+      'Notifications are off, so you will not be told of severe alerts or a nearby SOS.',
+  },
+  microphone: {
+    name: 'Microphone',
+    purpose: 'Asking by voice',
+    notice: 'The microphone is off. You can still type your question.',
+  },
+};

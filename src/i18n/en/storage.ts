@@ -1,0 +1,15 @@
+export const storage = {
+  failedTitle: 'Your saved data did not open',
+  failure: {
+    keystoreUnavailable:
+      'The phone would not release the key. Unlock it and try again. Nothing was deleted.',
+    keyMissing:
+      'Its key is no longer on this phone. Try again, or wipe all data in Settings to start afresh.',
+    databaseUnreadable:
+      'The data could not be read and may be damaged. Try again, or wipe all data in Settings to start afresh.',
+    databaseTooNew:
+      'It was saved by a newer Holdfast. Update the app. Nothing was deleted.',
+    diskFull:
+      'The phone is out of space. Free some and try again. Nothing was deleted.',
+  },
+};

@@ -1,0 +1,108 @@
+import { Mutex } from 'async-mutex';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { Device } from '../../device';
+import type { StorageFailure } from '../../models/storageFailure';
+import { isDiskFull } from '../../storage/isDiskFull';
+import { openStorage, type Storage } from '../../storage/openStorage';
+import { StorageError } from '../../storage/StorageError';
+import {
+  attachStorage,
+  createCoreServices,
+  type CoreServices,
+} from './coreServices';
+import { Scope } from './Scope';
+import { createServices, type Services } from './services';
+
+/** The longest that the launch screen waits for storage before SOS is shown without it. */
+export const LAUNCH_TIMEOUT_MS = 1000;
+
+export interface ApplicationState {
+  /** Increases on every wipe, which replaces all services. */
+  generation: number;
+  isLaunching: boolean;
+  core: CoreServices;
+  services: Services | null;
+  storageFailure: StorageFailure | null;
+}
+
+/** Starts the services in two stages, without React, and restarts them after a wipe. */
+export class Application {
+  readonly store: StoreApi<ApplicationState>;
+  private readonly storageMutex = new Mutex();
+
+  constructor(private readonly device: Device) {
+    this.store = createStore(() => this.createInitialState(0));
+  }
+
+  /** Opens storage and starts stage two. Never rejects; call it again to retry after a failure. */
+  openStorage(): Promise<void> {
+    return this.storageMutex.runExclusive(() => this.startServices());
+  }
+
+  /** Deleting the database commits the wipe; opening storage then removes the files and keys. */
+  wipeAllData(): Promise<void> {
+    return this.storageMutex.runExclusive(async () => {
+      try {
+        await this.stopServices();
+        await this.device.databaseDriver.deleteDatabase();
+      } finally {
+        this.store.setState(
+          this.createInitialState(this.store.getState().generation + 1),
+        );
+        await this.startServices();
+      }
+    });
+  }
+
+  async stopServices(): Promise<void> {
+    const { core, services } = this.store.getState();
+    core.scope.close();
+    await services?.storage.close();
+  }
+
+  private createInitialState(generation: number): ApplicationState {
+    const scope = new Scope(this.device.clock, error => console.error(error));
+    scope.setTimer(
+      () => this.store.setState({ isLaunching: false }),
+      LAUNCH_TIMEOUT_MS,
+    );
+    return {
+      generation,
+      isLaunching: true,
+      core: createCoreServices(this.device, scope),
+      services: null,
+      storageFailure: null,
+    };
+  }
+
+  private async startServices(): Promise<void> {
+    const { core, services } = this.store.getState();
+    if (services) {
+      return;
+    }
+    this.store.setState({ storageFailure: null });
+    let storage: Storage | undefined;
+    try {
+      storage = await openStorage(this.device);
+      await attachStorage(core, storage);
+      this.store.setState({
+        services: createServices(core, storage),
+        isLaunching: false,
+      });
+    } catch (error) {
+      await Promise.allSettled([storage?.close()]);
+      this.store.setState({
+        storageFailure: await this.classifyFailure(error),
+        isLaunching: false,
+      });
+    }
+  }
+
+  private async classifyFailure(error: unknown): Promise<StorageFailure> {
+    if (error instanceof StorageError) {
+      return error.failure;
+    }
+    const isFull = await isDiskFull(this.device.fileSystem).catch(() => false);
+    return isFull ? 'diskFull' : 'databaseUnreadable';
+  }
+}
