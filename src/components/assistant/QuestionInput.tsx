@@ -1,0 +1,79 @@
+import { useState } from 'react';
+import { Keyboard, TextInput, View } from 'react-native';
+import { t } from '../../i18n';
+import { MAX_QUESTION_LENGTH } from '../../models/chat';
+import { createStyles, MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../theme';
+import { AppText } from '../common/AppText';
+import { IconButton } from '../common/IconButton';
+
+export function QuestionInput({
+  onSubmit,
+}: {
+  onSubmit(question: string): void;
+}) {
+  const styles = useStyles();
+  const [text, setText] = useState('');
+  const question = text.trim();
+  const isTooLong = question.length > MAX_QUESTION_LENGTH;
+  const canSubmit = question !== '' && !isTooLong;
+  const submitQuestion = () => {
+    if (canSubmit) {
+      Keyboard.dismiss();
+      setText('');
+      onSubmit(question);
+    }
+  };
+  return (
+    <View style={styles.bar}>
+      {isTooLong && (
+        <AppText variant="secondary" tone="danger" role="alert">
+          {t('assistant.tooLong', { limit: MAX_QUESTION_LENGTH })}
+        </AppText>
+      )}
+      <View style={styles.row}>
+        <TextInput
+          aria-label={t('assistant.questionLabel')}
+          placeholder={t('assistant.questionPlaceholder')}
+          placeholderTextColor={styles.placeholder.color}
+          value={text}
+          onChangeText={setText}
+          onSubmitEditing={submitQuestion}
+          enterKeyHint="send"
+          style={styles.input}
+        />
+        <IconButton
+          variant="primary"
+          icon="send"
+          label={t('assistant.send')}
+          disabled={!canSubmit}
+          onPress={submitQuestion}
+        />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  bar: {
+    gap: SPACING.xs,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.sm,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: MIN_TOUCH_SIZE,
+    paddingHorizontal: SPACING.lg,
+    borderRadius: RADIUS.sheet,
+    borderWidth: 1,
+    borderColor: colors.controlBorder,
+    backgroundColor: colors.page,
+    color: colors.text,
+    fontSize: 16,
+  },
+  placeholder: { color: colors.mutedText },
+}));

@@ -1,0 +1,46 @@
+import type { PropsWithChildren } from 'react';
+import { t } from '../../i18n';
+import {
+  useApplication,
+  useAppStore,
+  useIsStorageOpen,
+} from '../../stores/appStore';
+import { EmergencyCallButton } from './EmergencyCallButton';
+import { LoadingState } from './LoadingState';
+import { Notice } from './Notice';
+import { Screen } from './Screen';
+
+/** Renders nothing unless storage failed to open. */
+export function StorageFailureNotice() {
+  const application = useApplication();
+  const failure = useAppStore(state => state.storageFailure);
+  if (!failure) {
+    return null;
+  }
+  return (
+    <Notice
+      tone="danger"
+      icon="lock"
+      title={t('storage.failedTitle')}
+      message={t(`storage.failure.${failure}`)}
+      action={{
+        label: t('common.retry'),
+        onPress: () => application.openStorage(),
+      }}
+    />
+  );
+}
+
+export function RequireStorage({ children }: PropsWithChildren) {
+  const isStorageOpen = useIsStorageOpen();
+  const hasFailed = useAppStore(state => state.storageFailure !== null);
+  if (isStorageOpen) {
+    return children;
+  }
+  return (
+    <Screen>
+      {hasFailed ? <StorageFailureNotice /> : <LoadingState />}
+      <EmergencyCallButton />
+    </Screen>
+  );
+}

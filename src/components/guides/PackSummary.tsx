@@ -1,0 +1,85 @@
+import { StyleSheet, View } from 'react-native';
+import { t } from '../../i18n';
+import { formatBytes } from '../../i18n/format';
+import type { KnowledgePack, PackState } from '../../models/pack';
+import { SPACING, type Tone } from '../../theme';
+import { AppText } from '../common/AppText';
+import { Badge } from '../common/Badge';
+import type { IconName } from '../common/Icon';
+import { IconTile } from '../common/IconTile';
+
+export const PACK_STATE_TONES: Record<PackState, Tone> = {
+  available: 'neutral',
+  downloading: 'info',
+  waitingForNetwork: 'warning',
+  paused: 'warning',
+  installed: 'safe',
+  updateAvailable: 'info',
+  failed: 'danger',
+};
+
+const TOPIC_ICONS = new Map<string, IconName>([
+  ['first-aid', 'medical-services'],
+  ['child-safety', 'child-care'],
+  ['medications', 'medication'],
+  ['water-food', 'water-drop'],
+  ['shelter-survival', 'cabin'],
+  ['disasters', 'thunderstorm'],
+  ['preparation', 'backpack'],
+  ['mechanical', 'build'],
+  ['farm', 'agriculture'],
+  ['legal', 'gavel'],
+]);
+
+export function describePackState({
+  state,
+  progress,
+  installedAt,
+}: KnowledgePack): string {
+  if (
+    state === 'downloading' ||
+    state === 'waitingForNetwork' ||
+    state === 'paused'
+  ) {
+    return t(`downloads.${state}`, { percent: Math.floor(progress * 100) });
+  }
+  return state === 'failed' && installedAt !== null
+    ? t('guides.updateFailed')
+    : t(`guides.state.${state}`);
+}
+
+export function PackSummary({ pack }: { pack: KnowledgePack }) {
+  return (
+    <View style={styles.summary}>
+      <View style={styles.header}>
+        <IconTile icon={TOPIC_ICONS.get(pack.topic) ?? 'menu-book'} size={48} />
+        <View style={styles.title}>
+          <AppText variant="section">{pack.title}</AppText>
+          <Badge
+            text={describePackState(pack)}
+            tone={PACK_STATE_TONES[pack.state]}
+          />
+        </View>
+      </View>
+      <AppText>{pack.description}</AppText>
+      <View>
+        <AppText variant="secondary" color="mutedText">
+          {t('guides.basedOn', { authority: pack.authority })}
+        </AppText>
+        <AppText variant="secondary" color="mutedText">
+          {t('guides.packFacts', {
+            count: pack.guides.length,
+            size: formatBytes(pack.sizeBytes),
+            version: pack.version,
+          })}
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { gap: SPACING.sm },
+  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  title: { flex: 1, gap: 2 },
+});

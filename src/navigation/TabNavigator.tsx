@@ -1,0 +1,51 @@
+import {
+  createBottomTabNavigator,
+  type BottomTabBarProps,
+} from '@react-navigation/bottom-tabs';
+import { ConnectivityBadge } from '../components/home/ConnectivityBadge';
+import { t } from '../i18n';
+import { AssistantScreen } from '../screens/assistant/AssistantScreen';
+import { LibraryScreen } from '../screens/guides/LibraryScreen';
+import { HomeScreen } from '../screens/home/HomeScreen';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { HEADER_OPTIONS } from './headerOptions';
+import { renderStorageLayout } from './layouts';
+import { TabBar, TABS } from './TabBar';
+import type { TabParams } from './types';
+
+const Tab = createBottomTabNavigator<TabParams>();
+
+const renderTabBar = (props: BottomTabBarProps) => <TabBar {...props} />;
+const renderConnectivityBadge = () => <ConnectivityBadge />;
+
+export function TabNavigator() {
+  return (
+    <Tab.Navigator
+      tabBar={renderTabBar}
+      screenOptions={({ route }) => ({
+        ...HEADER_OPTIONS,
+        title: TABS[route.name].label,
+      })}
+    >
+      <Tab.Screen
+        name="Home"
+        component={HomeScreen}
+        options={{
+          title: t('common.appName'),
+          headerRight: renderConnectivityBadge,
+        }}
+      />
+      <Tab.Screen
+        name="Assistant"
+        component={AssistantScreen}
+        layout={renderStorageLayout}
+      />
+      <Tab.Screen
+        name="Guides"
+        component={LibraryScreen}
+        layout={renderStorageLayout}
+      />
+      <Tab.Screen name="Settings" component={SettingsScreen} />
+    </Tab.Navigator>
+  );
+}

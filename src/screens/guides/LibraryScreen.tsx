@@ -1,0 +1,46 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
+import { AppText } from '../../components/common/AppText';
+import { LoadingState } from '../../components/common/LoadingState';
+import { Notice } from '../../components/common/Notice';
+import { Screen } from '../../components/common/Screen';
+import { LowSpaceNotice } from '../../components/downloads/LowSpaceNotice';
+import { PackCard } from '../../components/guides/PackCard';
+import { t } from '../../i18n';
+import { useServices } from '../../stores/appStore';
+import { useIsOnline } from '../../stores/networkStore';
+import { usePackStore } from '../../stores/packStore';
+
+export function LibraryScreen() {
+  const services = useServices();
+  const isOnline = useIsOnline();
+  const { isLoaded, packs, hasCatalogFailed } = usePackStore(state => state);
+  useFocusEffect(
+    useCallback(() => {
+      services.downloads.checkFreeSpace();
+      if (isOnline) {
+        services.packs.refreshCatalog();
+      }
+    }, [services, isOnline]),
+  );
+
+  if (!isLoaded) {
+    return <LoadingState />;
+  }
+  return (
+    <Screen>
+      <AppText color="mutedText">{t('guides.introduction')}</AppText>
+      <LowSpaceNotice />
+      {isOnline && hasCatalogFailed && (
+        <Notice
+          tone="info"
+          icon="cloud-off"
+          message={t('guides.catalogFailed')}
+        />
+      )}
+      {packs.map(pack => (
+        <PackCard key={pack.id} pack={pack} />
+      ))}
+    </Screen>
+  );
+}

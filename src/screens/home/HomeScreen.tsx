@@ -1,0 +1,34 @@
+import { ActionCard, ActionGrid } from '../../components/common/ActionCard';
+import { EmergencyCallButton } from '../../components/common/EmergencyCallButton';
+import { PermissionNotice } from '../../components/common/PermissionNotice';
+import { StorageFailureNotice } from '../../components/common/RequireStorage';
+import { Screen } from '../../components/common/Screen';
+import { t } from '../../i18n';
+import { useOpenTab } from '../../navigation/useAppNavigation';
+
+export function HomeScreen() {
+  const openTab = useOpenTab();
+  return (
+    <Screen>
+      <EmergencyCallButton />
+      <StorageFailureNotice />
+      <ActionGrid>
+        <ActionCard
+          tone="info"
+          icon="forum"
+          title={t('home.askTitle')}
+          description={t('home.askDescription')}
+          onPress={() => openTab('Assistant')}
+        />
+        <ActionCard
+          tone="safe"
+          icon="menu-book"
+          title={t('home.guidesTitle')}
+          description={t('home.guidesDescription')}
+          onPress={() => openTab('Guides')}
+        />
+      </ActionGrid>
+      <PermissionNotice name="location" />
+    </Screen>
+  );
+}
