@@ -1,0 +1,65 @@
+import NativeGeolocation, {
+  type GeolocationResponse,
+} from '@react-native-community/geolocation';
+import { PermissionsAndroid, Platform } from 'react-native';
+import type { Geolocation } from '../device/geolocation';
+import type { LocationFix } from '../models/location';
+
+const MAX_CACHED_FIX_AGE_MS = 10_000;
+const WATCH_DISTANCE_METERS = 5;
+
+NativeGeolocation.setRNConfiguration({
+  skipPermissionRequests: true,
+  authorizationLevel: 'whenInUse',
+  enableBackgroundLocationUpdates: false,
+  locationProvider: 'android',
+});
+
+function convertToFix({ coords, timestamp }: GeolocationResponse): LocationFix {
+  return {
+    lat: coords.latitude,
+    lon: coords.longitude,
+    accuracyMeters: coords.accuracy,
+    measuredAt: Math.round(timestamp),
+  };
+}
+
+// Android fails a GPS request made with only the approximate-location permission.
+async function canUseGps(): Promise<boolean> {
+  return (
+    Platform.OS !== 'android' ||
+    PermissionsAndroid.check('android.permission.ACCESS_FINE_LOCATION')
+  );
+}
+
+export const geolocation: Geolocation = {
+  async requestFix(timeoutMs) {
+    const enableHighAccuracy = await canUseGps();
+    return new Promise(resolve =>
+      NativeGeolocation.getCurrentPosition(
+        position => resolve(convertToFix(position)),
+        () => resolve(null),
+        {
+          enableHighAccuracy,
+          timeout: timeoutMs,
+          maximumAge: MAX_CACHED_FIX_AGE_MS,
+        },
+      ),
+    );
+  },
+  subscribeToFixes(listener) {
+    const watchIdPromise = canUseGps().then(enableHighAccuracy =>
+      NativeGeolocation.watchPosition(
+        position => listener(convertToFix(position)),
+        undefined,
+        {
+          enableHighAccuracy,
+          maximumAge: MAX_CACHED_FIX_AGE_MS,
+          distanceFilter: WATCH_DISTANCE_METERS,
+        },
+      ),
+    );
+    return () =>
+      watchIdPromise.then(watchId => NativeGeolocation.clearWatch(watchId));
+  },
+};

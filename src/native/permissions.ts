@@ -1,0 +1,71 @@
+import { Platform } from 'react-native';
+import {
+  checkMultiple,
+  checkNotifications,
+  openSettings,
+  PERMISSIONS,
+  requestMultiple,
+  requestNotifications,
+  type Permission,
+  type PermissionStatus as SystemStatus,
+} from 'react-native-permissions';
+import type { Permissions } from '../device/permissions';
+import type { PermissionName, PermissionStatus } from '../models/permission';
+
+const { ANDROID, IOS } = PERMISSIONS;
+const ANDROID_12_API_LEVEL = 31;
+
+const SYSTEM_PERMISSIONS: Record<
+  Exclude<PermissionName, 'notifications'>,
+  Permission[]
+> = Platform.OS === 'android'
+  ? {
+      location: [ANDROID.ACCESS_FINE_LOCATION, ANDROID.ACCESS_COARSE_LOCATION],
+      bluetooth:
+        Platform.Version >= ANDROID_12_API_LEVEL
+          ? [
+              ANDROID.BLUETOOTH_SCAN,
+              ANDROID.BLUETOOTH_CONNECT,
+              ANDROID.BLUETOOTH_ADVERTISE,
+            ]
+          : [ANDROID.ACCESS_FINE_LOCATION],
+      microphone: [ANDROID.RECORD_AUDIO],
+    }
+  : {
+      location: [IOS.LOCATION_WHEN_IN_USE],
+      bluetooth: [IOS.BLUETOOTH],
+      microphone: [IOS.MICROPHONE, IOS.SPEECH_RECOGNITION],
+    };
+
+function combineStatuses(
+  name: PermissionName,
+  statuses: SystemStatus[],
+): PermissionStatus {
+  // Approximate location is enough; every other feature needs all of its permissions.
+  const isGranted =
+    name === 'location'
+      ? statuses.includes('granted')
+      : statuses.every(status => status === 'granted');
+  if (isGranted) {
+    return 'granted';
+  }
+  return statuses.includes('denied') ? 'denied' : 'blocked';
+}
+
+export const permissions: Permissions = {
+  async checkPermission(name) {
+    const statuses =
+      name === 'notifications'
+        ? [(await checkNotifications()).status]
+        : Object.values(await checkMultiple(SYSTEM_PERMISSIONS[name]));
+    return combineStatuses(name, statuses);
+  },
+  async requestPermission(name) {
+    const statuses =
+      name === 'notifications'
+        ? [(await requestNotifications(['alert', 'sound'])).status]
+        : Object.values(await requestMultiple(SYSTEM_PERMISSIONS[name]));
+    return combineStatuses(name, statuses);
+  },
+  openSystemSettings: () => openSettings('application'),
+};
