@@ -1,0 +1,26 @@
+import iconFontUrl from '@react-native-vector-icons/material-icons/fonts/MaterialIcons.ttf?url';
+import { createRoot } from 'react-dom/client';
+import { App } from '../../App';
+import bundledContentJson from '../../dist/bundledContent.json?raw';
+import { Application } from '../../src/services/app/Application';
+import { createStandInDevice } from '../standIns/createStandInDevice';
+import { connectToWorkbench } from './connectToWorkbench';
+import { createBrowserDisk } from './createBrowserDisk';
+
+const phoneId = window.name;
+const application = new Application(
+  createStandInDevice({
+    phone: connectToWorkbench(phoneId),
+    disk: createBrowserDisk(phoneId),
+    servicesUrl: `${location.origin}/services`,
+    bundledContent: JSON.parse(bundledContentJson),
+  }),
+);
+application.openStorage();
+
+document.fonts.add(
+  new FontFace('MaterialIcons-Regular', `url(${iconFontUrl})`),
+);
+createRoot(document.getElementById('root')!).render(
+  <App application={application} />,
+);

@@ -1,0 +1,47 @@
+import type { Device } from '../../src/device';
+import { systemClock, type Clock } from '../../src/device/clock';
+import type { BuildConfig } from '../../src/models/buildConfig';
+import { cryptography } from './cryptography';
+import { createDatabaseDriver, createFileSystem, type Disk } from './disk';
+import { createGeolocation } from './geolocation';
+import { createKeystore } from './keystore';
+import { createNetwork } from './network';
+import { createPermissions } from './permissions';
+import type { SimulatedPhone } from './simulatedPhone';
+import { createSystem } from './system';
+
+/** dev/server answers for these hosts. */
+export const DEV_CONFIG: BuildConfig = {
+  packCatalogUrl: 'https://packs.holdfast.test/catalog.json',
+};
+
+export interface StandInOptions extends Pick<Device, 'bundledContent'> {
+  phone: SimulatedPhone;
+  disk: Disk;
+  servicesUrl: string;
+  clock?: Clock;
+}
+
+export function createStandInDevice(options: StandInOptions): Device {
+  const {
+    phone,
+    disk,
+    servicesUrl,
+    bundledContent,
+    clock = systemClock,
+  } = options;
+  const fileSystem = createFileSystem(phone, disk);
+  return {
+    config: DEV_CONFIG,
+    bundledContent,
+    clock,
+    cryptography,
+    databaseDriver: createDatabaseDriver(phone, disk),
+    fileSystem,
+    geolocation: createGeolocation(phone, clock),
+    keystore: createKeystore(phone),
+    network: createNetwork(phone, servicesUrl, fileSystem),
+    permissions: createPermissions(phone),
+    system: createSystem(phone),
+  };
+}

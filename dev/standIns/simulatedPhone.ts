@@ -1,0 +1,78 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { Coordinates } from '../../src/models/location';
+import type {
+  PermissionName,
+  PermissionStatus,
+} from '../../src/models/permission';
+
+const MAX_ACTIVITY_ENTRIES = 2000;
+
+/** Patterson Park, Baltimore: the center of the sample map data. */
+export const DEFAULT_POSITION: Coordinates = { lat: 39.2885, lon: -76.579 };
+
+export interface ActivityEntry {
+  sequence: number;
+  /** For example "Dialled" or "Requested". */
+  kind: string;
+  detail: string;
+}
+
+/** A phone's hardware and surroundings. The workbench and tests write it; stand-ins read it. */
+export interface PhoneState {
+  isAirplaneMode: boolean;
+  networkSpeed: 'fast' | 'slow' | 'stalled';
+  position: Coordinates;
+  hasGpsSignal: boolean;
+  regionCode: string | null;
+  languageTags: string[];
+  permissions: Record<PermissionName, PermissionStatus>;
+  isForeground: boolean;
+  isKeepAwake: boolean;
+  hapticCount: number;
+  isKeystoreLocked: boolean;
+  secrets: Record<string, string>;
+  freeBytes: number;
+  activity: ActivityEntry[];
+}
+
+export type SimulatedPhone = StoreApi<PhoneState>;
+
+export function createSimulatedPhone(
+  overrides: Partial<PhoneState> = {},
+): SimulatedPhone {
+  return createStore<PhoneState>(() => ({
+    isAirplaneMode: false,
+    networkSpeed: 'fast',
+    position: DEFAULT_POSITION,
+    hasGpsSignal: true,
+    regionCode: 'US',
+    languageTags: ['en-US'],
+    permissions: {
+      location: 'denied',
+      bluetooth: 'denied',
+      notifications: 'denied',
+      microphone: 'denied',
+    },
+    isForeground: true,
+    isKeepAwake: false,
+    hapticCount: 0,
+    isKeystoreLocked: false,
+    secrets: {},
+    freeBytes: 20e9,
+    activity: [],
+    ...overrides,
+  }));
+}
+
+export function recordActivity(
+  phone: SimulatedPhone,
+  kind: string,
+  detail: string,
+): void {
+  phone.setState(({ activity }) => ({
+    activity: [
+      ...activity.slice(1 - MAX_ACTIVITY_ENTRIES),
+      { sequence: (activity.at(-1)?.sequence ?? 0) + 1, kind, detail },
+    ],
+  }));
+}

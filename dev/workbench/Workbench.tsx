@@ -1,0 +1,28 @@
+import { ActivityPanel } from './panels/ActivityPanel';
+import { LocationPanel } from './panels/LocationPanel';
+import { NetworkPanel } from './panels/NetworkPanel';
+import { PermissionPanel } from './panels/PermissionPanel';
+import { SystemPanel } from './panels/SystemPanel';
+import { PhoneFrame } from './PhoneFrame';
+import { useWorkbenchStore } from './workbenchStore';
+
+export function Workbench() {
+  const phoneIds = useWorkbenchStore(state => state.phoneIds);
+  return (
+    <div className="workbench">
+      <main className="devices">
+        {phoneIds.map(phoneId => (
+          <PhoneFrame key={phoneId} phoneId={phoneId} />
+        ))}
+      </main>
+      <aside className="sidebar">
+        <h1>Holdfast workbench</h1>
+        <NetworkPanel />
+        <LocationPanel />
+        <PermissionPanel />
+        <SystemPanel />
+        <ActivityPanel />
+      </aside>
+    </div>
+  );
+}

@@ -1,0 +1,31 @@
+import { Panel, Select, Toggle } from '../controls';
+import { useSelectedPhone } from '../useSelectedPhone';
+import { restartApp, setAppRunning } from '../workbenchStore';
+
+export function SystemPanel() {
+  const { phoneId, state, setState } = useSelectedPhone();
+  return (
+    <Panel title="System">
+      <Toggle
+        label="App in foreground"
+        value={state.isForeground}
+        onChange={isForeground => setState({ isForeground })}
+      />
+      <Toggle
+        label="Keystore locked"
+        value={state.isKeystoreLocked}
+        onChange={isKeystoreLocked => setState({ isKeystoreLocked })}
+      />
+      <Select
+        label="Free space"
+        value={state.freeBytes}
+        options={{ '20 GB': 20e9, '400 MB': 400e6, None: 0 }}
+        onChange={freeBytes => setState({ freeBytes })}
+      />
+      <div className="buttons">
+        <button onClick={() => restartApp(phoneId)}>Restart app</button>
+        <button onClick={() => setAppRunning(phoneId, false)}>Close app</button>
+      </div>
+    </Panel>
+  );
+}
