@@ -1,0 +1,25 @@
+import { expect, test as base } from '@playwright/test';
+import { PhoneDriver } from './PhoneDriver';
+
+/** `phone` is a newly installed app. Any console error fails the test. */
+export const test = base.extend<{
+  phone: PhoneDriver;
+  consoleErrors: string[];
+}>({
+  async consoleErrors({ page }, provide) {
+    const errors = [];
+    page.on('pageerror', error => errors.push(error.stack));
+    page.on(
+      'console',
+      message => message.type() === 'error' && errors.push(message.text()),
+    );
+    await provide(errors);
+  },
+  async phone({ page, consoleErrors }, provide) {
+    await page.goto(process.env.WORKBENCH_URL);
+    await provide(new PhoneDriver(page, 'A'));
+    expect(consoleErrors).toEqual([]);
+  },
+});
+
+export { expect };

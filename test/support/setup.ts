@@ -1,0 +1,5 @@
+import fc from 'fast-check';
+import { runCleanups } from './cleanups';
+
+fc.configureGlobal({ seed: 20270108 });
+afterEach(runCleanups);
