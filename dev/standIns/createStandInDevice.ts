@@ -6,6 +6,7 @@ import { createDatabaseDriver, createFileSystem, type Disk } from './disk';
 import { createGeolocation } from './geolocation';
 import { createKeystore } from './keystore';
 import { createNetwork } from './network';
+import { createNotifications } from './notifications';
 import { createPermissions } from './permissions';
 import type { SimulatedPhone } from './simulatedPhone';
 import { createSystem } from './system';
@@ -41,6 +42,7 @@ export function createStandInDevice(options: StandInOptions): Device {
     geolocation: createGeolocation(phone, clock),
     keystore: createKeystore(phone),
     network: createNetwork(phone, servicesUrl, fileSystem),
+    notifications: createNotifications(phone),
     permissions: createPermissions(phone),
     system: createSystem(phone),
   };

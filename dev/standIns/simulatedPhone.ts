@@ -1,4 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { LocalNotification } from '../../src/device/notifications';
 import type { Coordinates } from '../../src/models/location';
 import type {
   PermissionName,
@@ -32,6 +33,9 @@ export interface PhoneState {
   isKeystoreLocked: boolean;
   secrets: Record<string, string>;
   freeBytes: number;
+  notifications: LocalNotification[];
+  /** Set it to press a notification. */
+  pressedNotification: LocalNotification | null;
   activity: ActivityEntry[];
 }
 
@@ -59,6 +63,8 @@ export function createSimulatedPhone(
     isKeystoreLocked: false,
     secrets: {},
     freeBytes: 20e9,
+    notifications: [],
+    pressedNotification: null,
     activity: [],
     ...overrides,
   }));

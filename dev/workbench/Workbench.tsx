@@ -1,6 +1,7 @@
 import { ActivityPanel } from './panels/ActivityPanel';
 import { LocationPanel } from './panels/LocationPanel';
 import { NetworkPanel } from './panels/NetworkPanel';
+import { NotificationPanel } from './panels/NotificationPanel';
 import { PermissionPanel } from './panels/PermissionPanel';
 import { SystemPanel } from './panels/SystemPanel';
 import { PhoneFrame } from './PhoneFrame';
@@ -21,6 +22,7 @@ export function Workbench() {
         <LocationPanel />
         <PermissionPanel />
         <SystemPanel />
+        <NotificationPanel />
         <ActivityPanel />
       </aside>
     </div>

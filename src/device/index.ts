@@ -7,6 +7,7 @@ import type { FileSystem } from './fileSystem';
 import type { Geolocation } from './geolocation';
 import type { Keystore } from './keystore';
 import type { Network } from './network';
+import type { Notifications } from './notifications';
 import type { Permissions } from './permissions';
 import type { System } from './system';
 
@@ -21,6 +22,7 @@ export interface Device {
   geolocation: Geolocation;
   keystore: Keystore;
   network: Network;
+  notifications: Notifications;
   permissions: Permissions;
   system: System;
 }

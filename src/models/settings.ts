@@ -11,6 +11,7 @@ export const settingsSchema = z.object({
   regionOverride: countryCodeSchema.nullable().default(null),
   lastCountry: countryCodeSchema.nullable().default(null),
   theme: z.enum(THEME_PREFERENCES).default('system'),
+  isLowBatteryMode: z.boolean().default(false),
   isOnboarded: z.boolean().default(false),
 });
 

@@ -7,6 +7,7 @@ import { fileSystem } from './fileSystem';
 import { geolocation } from './geolocation';
 import { keystore } from './keystore';
 import { network } from './network';
+import { notifications } from './notifications';
 import { permissions } from './permissions';
 import { system } from './system';
 
@@ -22,6 +23,7 @@ export function createPhoneDevice(
     geolocation,
     keystore,
     network,
+    notifications,
     permissions,
     system,
   };

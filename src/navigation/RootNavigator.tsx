@@ -1,5 +1,9 @@
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import { useMemo } from 'react';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
+import { useMemo, useState } from 'react';
 import { t } from '../i18n';
 import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
 import { useIsStorageOpen } from '../stores/appStore';
@@ -9,6 +13,8 @@ import { HEADER_OPTIONS } from './headerOptions';
 import { guideRoutes } from './routes/guideRoutes';
 import { Stack } from './Stack';
 import { TabNavigator } from './TabNavigator';
+import type { StackParams } from './types';
+import { usePendingDestination } from './usePendingDestination';
 
 const ROOT_SCREEN_OPTIONS = { headerShown: false, title: t('common.appName') };
 
@@ -34,8 +40,15 @@ export function RootNavigator() {
   const isOnboarded = useSetting('isOnboarded');
   // Without storage the app cannot know, and Home matters more than first run.
   const isFirstRun = useIsStorageOpen() && !isOnboarded;
+  const navigationRef = useNavigationContainerRef<StackParams>();
+  const [isReady, setIsReady] = useState(false);
+  usePendingDestination(navigationRef, isReady);
   return (
-    <NavigationContainer theme={navigationTheme}>
+    <NavigationContainer
+      ref={navigationRef}
+      theme={navigationTheme}
+      onReady={() => setIsReady(true)}
+    >
       <Stack.Navigator screenOptions={HEADER_OPTIONS}>
         {isFirstRun ? (
           <Stack.Screen

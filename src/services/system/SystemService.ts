@@ -1,9 +1,19 @@
 import { createStore } from 'zustand/vanilla';
 import type { Unsubscribe } from '../../device/subscription';
+import type { Destination } from '../../models/destination';
 import type { Dependencies } from '../app/services';
 
+export interface SystemState {
+  isForeground: boolean;
+  /** The navigator shows it and then clears it. */
+  pendingDestination: Destination | null;
+}
+
 export class SystemService {
-  readonly store = createStore(() => ({ isForeground: false }));
+  readonly store = createStore<SystemState>(() => ({
+    isForeground: false,
+    pendingDestination: null,
+  }));
   private wakeLockCount = 0;
 
   constructor(private readonly dependencies: Dependencies<'device' | 'scope'>) {
@@ -13,6 +23,15 @@ export class SystemService {
         this.store.setState({ isForeground }),
       ),
     );
+    scope.addCleanup(
+      device.notifications.subscribeToPresses(destination =>
+        this.setPendingDestination(destination),
+      ),
+    );
+  }
+
+  setPendingDestination(pendingDestination: Destination | null): void {
+    this.store.setState({ pendingDestination });
   }
 
   /** Keeps the screen on until every holder has called its returned function. */

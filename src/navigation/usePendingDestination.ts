@@ -1,0 +1,32 @@
+import {
+  StackActions,
+  type NavigationAction,
+  type NavigationContainerRefWithCurrent,
+} from '@react-navigation/native';
+import { useEffect } from 'react';
+import { useStore } from 'zustand';
+import type { Destination } from '../models/destination';
+import { useCoreServices } from '../stores/appStore';
+import type { StackParams } from './types';
+
+function getNavigationAction(destination: Destination): NavigationAction {
+  switch (destination.kind) {
+    default:
+      return StackActions.popTo('Tabs', { screen: 'Home' });
+  }
+}
+
+/** Shows the screen that a notification or a service asked for, once the navigator is ready. */
+export function usePendingDestination(
+  navigationRef: NavigationContainerRefWithCurrent<StackParams>,
+  isReady: boolean,
+): void {
+  const { system } = useCoreServices();
+  const destination = useStore(system.store, state => state.pendingDestination);
+  useEffect(() => {
+    if (destination && isReady) {
+      system.setPendingDestination(null);
+      navigationRef.dispatch(getNavigationAction(destination));
+    }
+  }, [destination, isReady, navigationRef, system]);
+}
