@@ -26,7 +26,7 @@ export const catalogEntrySchema = packManifestSchema.extend({
   sizeBytes: z.int().positive().max(MAX_PACK_BYTES),
   sha256: sha256Schema,
   guides: z
-    .array(guideSchema.pick({ id: true, title: true }))
+    .array(guideSchema.pick({ id: true, title: true, lifeThreatening: true }))
     .max(MAX_GUIDES_PER_PACK),
 });
 
@@ -60,4 +60,11 @@ export interface KnowledgePack extends CatalogEntry {
   installedVersion: string | null;
   failure: DownloadFailure | null;
   hasBundledCopy: boolean;
+}
+
+/** The packs that "Install all" installs: neither installed nor being transferred now. */
+export function listMissingPacks(packs: KnowledgePack[]): KnowledgePack[] {
+  return packs.filter(
+    pack => pack.installedAt === null && pack.state !== 'downloading',
+  );
 }

@@ -12,6 +12,11 @@ export type BodyBlock =
   | { kind: 'step'; stepNumber: number; spans: TextSpan[] };
 
 const PLAIN_STYLE = { isBold: false, link: null };
+const WORD_JOINER = '\u2060';
+const NO_BREAK_SPACE = '\u00a0';
+const RANGE_DASH_PATTERN = /(\d)([–-])(?=\d)/g;
+const UNIT_SPACE_PATTERN =
+  /([\d¼½¾⅓]) (?=(?:[ckm]?m|in|ft|[km]?g|mcg|m[lL]|lb|oz|°[CF]|mph|psi)\b)/g;
 
 function collectSpans(
   tokens: Token[],
@@ -54,8 +59,29 @@ export function parseSectionBody(markdown: string): BodyBlock[] {
   });
 }
 
-export function getBlockText(block: BodyBlock): string {
+export function getBlockText(block: Pick<BodyBlock, 'spans'>): string {
   return block.spans.map(span => span.text).join('');
+}
+
+/** Separates the bold action that opens a step from the text after it. */
+export function splitLeadingAction(spans: TextSpan[]) {
+  const plainIndex = spans.findIndex(span => !span.isBold);
+  const detailIndex = plainIndex < 0 ? spans.length : plainIndex;
+  return {
+    actionSpans: spans.slice(0, detailIndex),
+    detailSpans: spans
+      .slice(detailIndex)
+      .map((span, index) =>
+        index === 0 ? { ...span, text: span.text.trimStart() } : span,
+      ),
+  };
+}
+
+/** Prevents a line break inside a quantity such as "5–6 cm", where it could be misread. */
+export function joinQuantities(text: string): string {
+  return text
+    .replace(RANGE_DASH_PATTERN, `$1${WORD_JOINER}$2${WORD_JOINER}`)
+    .replace(UNIT_SPACE_PATTERN, `$1${NO_BREAK_SPACE}`);
 }
 
 /** One line per paragraph or list item, without markup. */

@@ -1,9 +1,43 @@
 import { createHash } from 'node:crypto';
+import type { Guide } from '../../src/models/guide';
 import { catalogSchema, PACK_FORMAT_VERSION } from '../../src/models/pack';
 import type { PackSource } from './readContent';
 
+/** Catalog order, most urgent first. Other topics follow by title. */
+const TOPIC_ORDER = [
+  'first-aid',
+  'child-safety',
+  'medications',
+  'disasters',
+  'water-food',
+  'shelter-survival',
+  'preparation',
+  'mechanical',
+  'farm',
+  'legal',
+];
+
+function getTopicRank({ manifest }: PackSource): number {
+  const index = TOPIC_ORDER.indexOf(manifest.topic);
+  return index < 0 ? TOPIC_ORDER.length : index;
+}
+
+function comparePacks(first: PackSource, second: PackSource): number {
+  return (
+    getTopicRank(first) - getTopicRank(second) ||
+    first.manifest.title.localeCompare(second.manifest.title, 'en')
+  );
+}
+
+function compareGuides(first: Guide, second: Guide): number {
+  return (
+    Number(second.lifeThreatening) - Number(first.lifeThreatening) ||
+    first.title.localeCompare(second.title, 'en')
+  );
+}
+
 function buildPack({ id, manifest, guideFiles }: PackSource) {
-  const guides = guideFiles.map(file => file.guide);
+  const guides = guideFiles.map(file => file.guide).sort(compareGuides);
   const text = JSON.stringify({ formatVersion: PACK_FORMAT_VERSION, guides });
   const sha256 = createHash('sha256').update(text).digest('hex');
   const entry = {
@@ -19,7 +53,7 @@ function buildPack({ id, manifest, guideFiles }: PackSource) {
 }
 
 export function buildPacks(sources: PackSource[]) {
-  const packs = sources.map(buildPack);
+  const packs = [...sources].sort(comparePacks).map(buildPack);
   const catalog = catalogSchema.parse({
     formatVersion: PACK_FORMAT_VERSION,
     packs: packs.map(pack => pack.entry),

@@ -1,6 +1,7 @@
 import { mkdirSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import type { BundledContent } from '../../src/device/bundledContent';
+import { buildCards } from './buildCards';
 import { buildPacks } from './buildPacks';
 import { ContentError } from './ContentError';
 import { readContent } from './readContent';
@@ -21,10 +22,10 @@ function writeOutput(content: BundledContent): void {
 
 try {
   const sources = readContent('content');
-  writeOutput(buildPacks(sources));
-  const guideCount = sources.flatMap(source => source.guideFiles).length;
+  const guideFiles = sources.flatMap(source => source.guideFiles);
+  writeOutput({ ...buildPacks(sources), cards: buildCards(guideFiles) });
   console.error(
-    `Wrote ${sources.length} pack(s) with ${guideCount} guide(s) to ${OUTPUT_DIRECTORY}`,
+    `Wrote ${sources.length} pack(s) with ${guideFiles.length} guide(s) to ${OUTPUT_DIRECTORY}`,
   );
 } catch (error) {
   console.error(error instanceof ContentError ? error.message : error);

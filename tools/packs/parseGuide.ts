@@ -15,10 +15,18 @@ const frontMatterSchema = guideSchema
 const HEADING_PATTERN = /^## +(.+?) *\{#([^}]*)\}$/;
 const ANNOTATION_PATTERN = /^<!-- *(search|ages):(.*)-->$/;
 
+export interface SectionSource {
+  /** One-based. */
+  headingLine: number;
+  /** The lines after the heading. Annotations are blank, so line numbers are preserved. */
+  markdown: string;
+}
+
 export interface GuideFile {
   path: string;
-  lines: string[];
   guide: Guide;
+  /** By section id. */
+  sectionSources: Map<string, SectionSource>;
 }
 
 function validateValue<Value>(
@@ -72,11 +80,7 @@ function parseSection(
   return validateValue(sectionSchema, section, position);
 }
 
-function parseSections(
-  path: string,
-  lines: string[],
-  bodyStart: number,
-): Section[] {
+function parseSections(path: string, lines: string[], bodyStart: number) {
   const firstTextIndex = lines.findIndex(
     (line, index) => index >= bodyStart && line !== '',
   );
@@ -86,18 +90,27 @@ function parseSections(
       (index >= bodyStart && lines[index]?.startsWith('#')),
   );
   const sections: Section[] = [];
+  const sectionSources = new Map<string, SectionSource>();
   startIndexes.forEach((startIndex, sectionIndex) => {
     const position = { path, line: startIndex + 1 };
-    const section = parseSection(
-      lines.slice(startIndex, startIndexes[sectionIndex + 1]),
-      position,
+    const sectionLines = lines.slice(
+      startIndex,
+      startIndexes[sectionIndex + 1],
     );
-    if (sections.some(({ id }) => id === section.id)) {
+    const section = parseSection(sectionLines, position);
+    if (sectionSources.has(section.id)) {
       throw new ContentError(position, `duplicate section id "${section.id}"`);
     }
     sections.push(section);
+    sectionSources.set(section.id, {
+      headingLine: position.line,
+      markdown: sectionLines
+        .slice(1)
+        .map(line => line.replace(ANNOTATION_PATTERN, ''))
+        .join('\n'),
+    });
   });
-  return sections;
+  return { sections, sectionSources };
 }
 
 export function parseGuide(
@@ -116,18 +129,20 @@ export function parseGuide(
       'expected front matter between two "---" lines',
     );
   }
-  const guide = {
-    ...parseYaml(lines.slice(1, frontMatterEnd).join('\n'), frontMatterSchema, {
-      path,
-      line: 2,
-    }),
-    id: basename(path, '.md'),
-    packId,
-    sections: parseSections(path, lines, frontMatterEnd + 1),
-  };
-  return {
+  const frontMatter = parseYaml(
+    lines.slice(1, frontMatterEnd).join('\n'),
+    frontMatterSchema,
+    { path, line: 2 },
+  );
+  const { sections, sectionSources } = parseSections(
     path,
     lines,
+    frontMatterEnd + 1,
+  );
+  const guide = { ...frontMatter, id: basename(path, '.md'), packId, sections };
+  return {
+    path,
+    sectionSources,
     guide: validateValue(guideSchema, guide, { path, line: 1 }),
   };
 }
