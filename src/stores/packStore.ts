@@ -2,8 +2,10 @@ import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import type { Guide } from '../models/guide';
 import type { KnowledgePack } from '../models/pack';
+import { findGuide } from '../services/packs/findGuide';
 import type { PackLibraryState } from '../services/packs/PackService';
-import { useServices } from './appStore';
+import { subscribeToValue } from '../utils/subscribeToValue';
+import { useAppStore, useCoreServices, useServices } from './appStore';
 
 export function usePackStore<Value>(
   selector: (state: PackLibraryState) => Value,
@@ -21,13 +23,28 @@ export function usePackOfGuide(guideId: string): KnowledgePack | undefined {
   );
 }
 
-/** Undefined while loading; null when the guide is not installed. */
+/**
+ * The installed guide, or else the copy inside the app, which needs no storage.
+ * Undefined while loading; null when neither exists.
+ */
 export function useGuide(guideId: string): Guide | null | undefined {
-  const { packs, scope } = useServices();
-  const installedPacks = usePackStore(state => state.installedPacks);
+  const core = useCoreServices();
+  const packs = useAppStore(state => state.services?.packs);
   const [guide, setGuide] = useState<Guide | null>();
   useEffect(() => {
-    scope.runTask(async () => setGuide(await packs.getGuide(guideId)));
-  }, [packs, scope, guideId, installedPacks]);
+    const loadGuide = () =>
+      core.scope.runTask(async () =>
+        setGuide(await findGuide({ ...core, packs }, guideId)),
+      );
+    if (!packs) {
+      loadGuide();
+      return undefined;
+    }
+    return subscribeToValue(
+      packs.store,
+      state => state.installedPacks,
+      loadGuide,
+    );
+  }, [core, packs, guideId]);
   return guide;
 }

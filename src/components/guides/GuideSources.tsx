@@ -8,9 +8,26 @@ import { Icon } from '../common/Icon';
 import { ListGroup } from '../common/ListGroup';
 import { ListRow } from '../common/ListRow';
 
-export function GuideSources({ guide }: { guide: Guide }) {
+export function SourceRow({ authority, url }: Guide['otherSources'][number]) {
   const openWebLink = useOpenWebLink();
   const isOnline = useIsOnline();
+  return (
+    <ListRow
+      title={authority}
+      description={url}
+      accessory={
+        <Icon
+          name={isOnline ? 'open-in-new' : 'content-copy'}
+          size={20}
+          color="primary"
+        />
+      }
+      onPress={() => openWebLink(url)}
+    />
+  );
+}
+
+export function GuideSources({ guide }: { guide: Guide }) {
   const sources = [
     { authority: guide.authority, url: guide.sourceUrl },
     ...guide.otherSources,
@@ -18,20 +35,8 @@ export function GuideSources({ guide }: { guide: Guide }) {
   return (
     <>
       <ListGroup title={t('guides.source')}>
-        {sources.map(({ authority, url }, index) => (
-          <ListRow
-            key={index}
-            title={authority}
-            description={url}
-            accessory={
-              <Icon
-                name={isOnline ? 'open-in-new' : 'content-copy'}
-                size={20}
-                color="primary"
-              />
-            }
-            onPress={() => openWebLink(url)}
-          />
+        {sources.map((source, index) => (
+          <SourceRow key={index} {...source} />
         ))}
       </ListGroup>
       <AppText variant="secondary" color="mutedText">

@@ -15,15 +15,22 @@ const TRANSFER_STATES: PackState[] = [
   'paused',
 ];
 
+/** "Download" when the pack can come from the catalog, and "Install" otherwise. */
+export function useInstallLabel(): string {
+  const { device } = useServices();
+  const canDownload =
+    useIsOnline() && device.config.packCatalogUrl !== undefined;
+  return t(canDownload ? 'guides.download' : 'guides.install');
+}
+
 function usePackButtons({
   id,
   state,
   hasBundledCopy,
   installedAt,
 }: KnowledgePack): ButtonProps[] {
-  const { device, packs } = useServices();
-  const canDownload =
-    useIsOnline() && device.config.packCatalogUrl !== undefined;
+  const { packs } = useServices();
+  const installLabel = useInstallLabel();
   const installPack = () => showToastOnFailure(packs.installPack(id));
   const pauseButton: ButtonProps = {
     label: t('downloads.pause'),
@@ -53,11 +60,7 @@ function usePackButtons({
       : [];
   const buttonsByState: Record<PackState, ButtonProps[]> = {
     available: [
-      {
-        label: t(canDownload ? 'guides.download' : 'guides.install'),
-        icon: 'download',
-        onPress: installPack,
-      },
+      { label: installLabel, icon: 'download', onPress: installPack },
     ],
     downloading: [pauseButton, cancelButton],
     waitingForNetwork: [pauseButton, cancelButton, ...bundledCopyButtons],

@@ -48,25 +48,30 @@ export function describePackState({
     : t(`guides.state.${state}`);
 }
 
-export function PackSummary({ pack }: { pack: KnowledgePack }) {
+interface PackSummaryProps {
+  pack: KnowledgePack;
+  /** Space kept free at the end of the title row. */
+  titleInset?: number;
+}
+
+export function PackSummary({ pack, titleInset }: PackSummaryProps) {
   return (
     <View style={styles.summary}>
-      <View style={styles.header}>
-        <IconTile icon={TOPIC_ICONS.get(pack.topic) ?? 'menu-book'} size={48} />
+      <View style={[styles.header, { marginEnd: titleInset }]}>
+        <IconTile icon={TOPIC_ICONS.get(pack.topic) ?? 'menu-book'} size={44} />
         <View style={styles.title}>
-          <AppText variant="section">{pack.title}</AppText>
+          <AppText variant="cardTitle">{pack.title}</AppText>
           <Badge
             text={describePackState(pack)}
             tone={PACK_STATE_TONES[pack.state]}
           />
         </View>
       </View>
-      <AppText>{pack.description}</AppText>
       <View>
-        <AppText variant="secondary" color="mutedText">
+        <AppText variant="caption" color="mutedText">
           {t('guides.basedOn', { authority: pack.authority })}
         </AppText>
-        <AppText variant="secondary" color="mutedText">
+        <AppText variant="caption" color="mutedText">
           {t('guides.packFacts', {
             count: pack.guides.length,
             size: formatBytes(pack.sizeBytes),

@@ -1,6 +1,8 @@
 import { useMemo } from 'react';
 import { View } from 'react-native';
+import type { GuideReference } from '../../models/guide';
 import {
+  joinQuantities,
   parseSectionBody,
   type BodyBlock,
   type TextSpan,
@@ -9,63 +11,74 @@ import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { createStyles, RADIUS, SPACING, type TextVariant } from '../../theme';
 import { AppText, InlineText } from '../common/AppText';
 
+interface RichTextProps {
+  variant?: TextVariant;
+  onOpenLink(link: GuideReference): void;
+}
+
 export function StyledSpans({
   spans,
   variant = 'step',
-}: {
-  spans: TextSpan[];
-  variant?: TextVariant;
-}) {
+  onOpenLink,
+}: RichTextProps & { spans: TextSpan[] }) {
   const styles = useStyles();
-  const navigation = useAppNavigation();
   return (
     <AppText variant={variant} style={styles.text}>
       {spans.map(({ text, isBold, link }, index) => (
         <InlineText
           key={index}
           role={link ? 'link' : undefined}
-          onPress={
-            link ? () => navigation.push('GuideDetail', link) : undefined
-          }
+          onPress={link ? () => onOpenLink(link) : undefined}
           style={[isBold && styles.bold, link && styles.link]}
         >
-          {text}
+          {joinQuantities(text)}
         </InlineText>
       ))}
     </AppText>
   );
 }
 
-function Block({ block }: { block: BodyBlock }) {
+export function BodyBlocks({
+  blocks,
+  variant,
+  onOpenLink,
+}: RichTextProps & { blocks: BodyBlock[] }) {
   const styles = useStyles();
   return (
-    <View style={styles.block}>
-      {block.kind === 'step' && (
-        <View style={styles.stepNumber}>
-          <AppText variant="label" color="onPrimary">
-            {block.stepNumber}
-          </AppText>
+    <View style={styles.body}>
+      {blocks.map((block, index) => (
+        <View key={index} style={styles.block}>
+          {block.kind === 'step' && (
+            <View style={styles.stepNumber}>
+              <AppText variant="label" color="onPrimary">
+                {block.stepNumber}
+              </AppText>
+            </View>
+          )}
+          {block.kind === 'bullet' && (
+            <AppText variant="step" color="primary" aria-hidden>
+              •
+            </AppText>
+          )}
+          <StyledSpans
+            spans={block.spans}
+            variant={variant}
+            onOpenLink={onOpenLink}
+          />
         </View>
-      )}
-      {block.kind === 'bullet' && (
-        <AppText variant="step" color="primary" aria-hidden>
-          •
-        </AppText>
-      )}
-      <StyledSpans spans={block.spans} />
+      ))}
     </View>
   );
 }
 
 export function SectionBody({ markdown }: { markdown: string }) {
-  const styles = useStyles();
+  const navigation = useAppNavigation();
   const blocks = useMemo(() => parseSectionBody(markdown), [markdown]);
   return (
-    <View style={styles.body}>
-      {blocks.map((block, index) => (
-        <Block key={index} block={block} />
-      ))}
-    </View>
+    <BodyBlocks
+      blocks={blocks}
+      onOpenLink={link => navigation.push('GuideDetail', link)}
+    />
   );
 }
 

@@ -5,9 +5,11 @@ import { Badge } from '../../components/common/Badge';
 import { Card } from '../../components/common/Card';
 import { EmergencyCallButton } from '../../components/common/EmergencyCallButton';
 import { LoadingState } from '../../components/common/LoadingState';
+import { RequireStorage } from '../../components/common/RequireStorage';
 import { Screen } from '../../components/common/Screen';
 import { GuideSources } from '../../components/guides/GuideSources';
 import { MissingGuide } from '../../components/guides/MissingGuide';
+import { QuotedSection } from '../../components/guides/QuotedSection';
 import { SectionBody } from '../../components/guides/SectionBody';
 import { t } from '../../i18n';
 import { getCountryName } from '../../models/country';
@@ -16,16 +18,27 @@ import { useGuide } from '../../stores/packStore';
 import { SPACING } from '../../theme';
 
 export function GuideDetailScreen({ route }: ScreenProps<'GuideDetail'>) {
-  const { guideId, sectionId } = route.params;
+  const { guideId, sectionId, citation } = route.params;
   const guide = useGuide(guideId);
   const scrollViewRef = useRef<ScrollView>(null);
   if (guide === undefined) {
     return <LoadingState />;
   }
   if (guide === null) {
-    return <MissingGuide guideId={guideId} />;
+    return citation ? (
+      <Screen>
+        <QuotedSection citation={citation} notice={t('guides.quoteRemoved')} />
+      </Screen>
+    ) : (
+      <RequireStorage>
+        <MissingGuide guideId={guideId} />
+      </RequireStorage>
+    );
   }
 
+  const citedSection = guide.sections.find(({ id }) => id === sectionId);
+  const hasQuoteChanged =
+    citation !== undefined && citation.body !== citedSection?.body;
   const scrollToSection = ({ nativeEvent }: LayoutChangeEvent) =>
     scrollViewRef.current?.scrollTo({
       y: nativeEvent.layout.y - SPACING.sm,
@@ -33,6 +46,9 @@ export function GuideDetailScreen({ route }: ScreenProps<'GuideDetail'>) {
     });
   return (
     <Screen ref={scrollViewRef}>
+      {hasQuoteChanged && (
+        <QuotedSection citation={citation} notice={t('guides.quoteChanged')} />
+      )}
       <View>
         <AppText variant="heading" role="heading">
           {guide.title}
@@ -52,12 +68,12 @@ export function GuideDetailScreen({ route }: ScreenProps<'GuideDetail'>) {
       )}
       {guide.lifeThreatening && <EmergencyCallButton />}
       {guide.sections.map(section => {
-        const isCited = section.id === sectionId;
+        const isCited = section === citedSection;
         return (
           <Card
             key={section.id}
             stripe={isCited ? 'info' : undefined}
-            onLayout={isCited ? scrollToSection : undefined}
+            onLayout={isCited && !hasQuoteChanged ? scrollToSection : undefined}
           >
             {isCited && <Badge tone="info" text={guide.title} />}
             <AppText

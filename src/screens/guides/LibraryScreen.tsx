@@ -1,10 +1,10 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
-import { AppText } from '../../components/common/AppText';
 import { LoadingState } from '../../components/common/LoadingState';
 import { Notice } from '../../components/common/Notice';
 import { Screen } from '../../components/common/Screen';
 import { LowSpaceNotice } from '../../components/downloads/LowSpaceNotice';
+import { LibraryHeader } from '../../components/guides/LibraryHeader';
 import { PackCard } from '../../components/guides/PackCard';
 import { t } from '../../i18n';
 import { useServices } from '../../stores/appStore';
@@ -29,7 +29,7 @@ export function LibraryScreen() {
   }
   return (
     <Screen>
-      <AppText color="mutedText">{t('guides.introduction')}</AppText>
+      <LibraryHeader />
       <LowSpaceNotice />
       {isOnline && hasCatalogFailed && (
         <Notice

@@ -3,10 +3,9 @@ import { AppText } from '../../components/common/AppText';
 import { Button } from '../../components/common/Button';
 import { Card } from '../../components/common/Card';
 import { Dialog } from '../../components/common/Dialog';
-import { ListGroup } from '../../components/common/ListGroup';
-import { ListRow } from '../../components/common/ListRow';
 import { Screen } from '../../components/common/Screen';
 import { PackActions } from '../../components/guides/PackActions';
+import { PackGuideList } from '../../components/guides/PackGuideList';
 import { PackSummary } from '../../components/guides/PackSummary';
 import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
@@ -36,25 +35,13 @@ export function PackDetailScreen({
     <Screen>
       <Card>
         <PackSummary pack={pack} />
+        <AppText>{pack.description}</AppText>
         <PackActions pack={pack} />
       </Card>
       {!isInstalled && (
         <AppText color="mutedText">{t('guides.installToRead')}</AppText>
       )}
-      <ListGroup title={t('guides.guideListTitle')}>
-        {pack.guides.map(guide => (
-          <ListRow
-            key={guide.id}
-            title={guide.title}
-            onPress={
-              isInstalled
-                ? () =>
-                    navigation.navigate('GuideDetail', { guideId: guide.id })
-                : undefined
-            }
-          />
-        ))}
-      </ListGroup>
+      <PackGuideList pack={pack} />
       {isInstalled && (
         <Button
           variant="dangerSecondary"

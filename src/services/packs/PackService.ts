@@ -6,7 +6,11 @@ import {
   type DownloadStatus,
 } from '../../models/download';
 import type { Guide } from '../../models/guide';
-import type { CatalogEntry, KnowledgePack } from '../../models/pack';
+import {
+  listMissingPacks,
+  type CatalogEntry,
+  type KnowledgePack,
+} from '../../models/pack';
 import {
   deletePack,
   readGuide,
@@ -28,6 +32,7 @@ export interface PackLibraryState {
   /** A new array whenever the installed guides change. */
   installedPacks: InstalledPack[];
   hasCatalogFailed: boolean;
+  isInstallingAll: boolean;
 }
 
 function getPackDownloadKey(packId: string): string {
@@ -44,6 +49,7 @@ export class PackService {
     packs: [],
     installedPacks: [],
     hasCatalogFailed: false,
+    isInstallingAll: false,
   }));
   /** Resolves once the stored packs and downloads are in the store. */
   readonly initialLoad: Promise<void>;
@@ -91,16 +97,27 @@ export class PackService {
   /** Installs, updates or retries a pack: from the catalog if it answers, else from the app. */
   async installPack(packId: string): Promise<void> {
     await Promise.all([this.initialLoad, this.refreshCatalog()]);
-    const remoteEntry = this.findInstallableEntry(this.remoteEntries, packId);
-    const bundledEntry = this.findInstallableEntry(this.bundledEntries, packId);
-    const isRemotePreferred =
-      remoteEntry &&
-      (!bundledEntry ||
-        (!this.store.getState().hasCatalogFailed &&
-          compareVersions(remoteEntry.version, bundledEntry.version) >= 0));
-    await (isRemotePreferred
-      ? this.downloadPack(remoteEntry)
-      : this.installBundledPack(packId));
+    await this.installNewestVersion(packId);
+  }
+
+  /** Installs every pack in `listMissingPacks`. Only packs that differ from the app's copy are downloaded. */
+  async installAllPacks(): Promise<void> {
+    this.store.setState({ isInstallingAll: true });
+    try {
+      await Promise.all([this.initialLoad, this.refreshCatalog()]);
+      for (const { id, sha256 } of listMissingPacks(
+        this.store.getState().packs,
+      )) {
+        const isBundled = this.bundledEntries.some(
+          entry => entry.sha256 === sha256,
+        );
+        await (isBundled
+          ? this.installBundledPack(id)
+          : this.installNewestVersion(id));
+      }
+    } finally {
+      this.store.setState({ isInstallingAll: false });
+    }
   }
 
   async installBundledPack(packId: string): Promise<void> {
@@ -161,6 +178,19 @@ export class PackService {
         this.installFile(getJobEntry(job), await file.readBytes()),
     });
     this.store.setState({ isLoaded: true });
+  }
+
+  private async installNewestVersion(packId: string): Promise<void> {
+    const remoteEntry = this.findInstallableEntry(this.remoteEntries, packId);
+    const bundledEntry = this.findInstallableEntry(this.bundledEntries, packId);
+    const isRemotePreferred =
+      remoteEntry &&
+      (!bundledEntry ||
+        (!this.store.getState().hasCatalogFailed &&
+          compareVersions(remoteEntry.version, bundledEntry.version) >= 0));
+    await (isRemotePreferred
+      ? this.downloadPack(remoteEntry)
+      : this.installBundledPack(packId));
   }
 
   /** Excludes versions that are not newer than the installed one. */
