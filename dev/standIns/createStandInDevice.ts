@@ -9,6 +9,7 @@ import { createNetwork } from './network';
 import { createNotifications } from './notifications';
 import { createPermissions } from './permissions';
 import type { SimulatedPhone } from './simulatedPhone';
+import { createSpeechOutput } from './speechOutput';
 import { createSystem } from './system';
 
 /** dev/server answers for these hosts. */
@@ -44,6 +45,7 @@ export function createStandInDevice(options: StandInOptions): Device {
     network: createNetwork(phone, servicesUrl, fileSystem),
     notifications: createNotifications(phone),
     permissions: createPermissions(phone),
+    speechOutput: createSpeechOutput(phone, clock),
     system: createSystem(phone),
   };
 }

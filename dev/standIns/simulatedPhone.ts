@@ -30,6 +30,7 @@ export interface PhoneState {
   isForeground: boolean;
   isKeepAwake: boolean;
   hapticCount: number;
+  hasOfflineVoice: boolean;
   isKeystoreLocked: boolean;
   secrets: Record<string, string>;
   freeBytes: number;
@@ -60,6 +61,7 @@ export function createSimulatedPhone(
     isForeground: true,
     isKeepAwake: false,
     hapticCount: 0,
+    hasOfflineVoice: true,
     isKeystoreLocked: false,
     secrets: {},
     freeBytes: 20e9,

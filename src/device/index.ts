@@ -9,6 +9,7 @@ import type { Keystore } from './keystore';
 import type { Network } from './network';
 import type { Notifications } from './notifications';
 import type { Permissions } from './permissions';
+import type { SpeechOutput } from './speechOutput';
 import type { System } from './system';
 
 /** Everything the app needs from its host. The entry point injects it. */
@@ -24,5 +25,6 @@ export interface Device {
   network: Network;
   notifications: Notifications;
   permissions: Permissions;
+  speechOutput: SpeechOutput;
   system: System;
 }

@@ -1,3 +1,4 @@
+import Tts from '@iternio/react-native-tts';
 import QuickCrypto from 'react-native-quick-crypto';
 import type { Device } from '../device';
 import { systemClock } from '../device/clock';
@@ -9,6 +10,7 @@ import { keystore } from './keystore';
 import { network } from './network';
 import { notifications } from './notifications';
 import { permissions } from './permissions';
+import { createSpeechOutput } from './speechOutput';
 import { system } from './system';
 
 export function createPhoneDevice(
@@ -25,6 +27,7 @@ export function createPhoneDevice(
     network,
     notifications,
     permissions,
+    speechOutput: createSpeechOutput(Tts, system.platform),
     system,
   };
 }

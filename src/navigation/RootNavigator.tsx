@@ -10,6 +10,7 @@ import { useIsStorageOpen } from '../stores/appStore';
 import { useSetting } from '../stores/settingsStore';
 import { useTheme, type Theme } from '../theme';
 import { HEADER_OPTIONS } from './headerOptions';
+import { cardRoutes } from './routes/cardRoutes';
 import { guideRoutes } from './routes/guideRoutes';
 import { Stack } from './Stack';
 import { TabNavigator } from './TabNavigator';
@@ -63,6 +64,7 @@ export function RootNavigator() {
             options={ROOT_SCREEN_OPTIONS}
           />
         )}
+        {cardRoutes}
         {guideRoutes}
       </Stack.Navigator>
     </NavigationContainer>

@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { CardRouteParams } from './routes/cardRoutes';
 import type { GuideRouteParams } from './routes/guideRoutes';
 
 export type TabParams = {
@@ -9,10 +10,11 @@ export type TabParams = {
   Settings: undefined;
 };
 
-export type StackParams = GuideRouteParams & {
-  Onboarding: undefined;
-  Tabs: NavigatorScreenParams<TabParams>;
-};
+export type StackParams = CardRouteParams &
+  GuideRouteParams & {
+    Onboarding: undefined;
+    Tabs: NavigatorScreenParams<TabParams>;
+  };
 
 export type ScreenProps<Name extends keyof StackParams> =
   NativeStackScreenProps<StackParams, Name>;

@@ -16,6 +16,11 @@ export function SystemPanel() {
         value={state.isKeystoreLocked}
         onChange={isKeystoreLocked => setState({ isKeystoreLocked })}
       />
+      <Toggle
+        label="Offline voice installed"
+        value={state.hasOfflineVoice}
+        onChange={hasOfflineVoice => setState({ hasOfflineVoice })}
+      />
       <Select
         label="Free space"
         value={state.freeBytes}

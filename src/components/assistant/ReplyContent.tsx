@@ -6,6 +6,7 @@ import {
   useOpenTab,
 } from '../../navigation/useAppNavigation';
 import { usePackStore } from '../../stores/packStore';
+import { EmergencyCardGrid } from '../cards/EmergencyCardGrid';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Chip } from '../common/Chip';
@@ -20,7 +21,9 @@ function CitationChip({ citation }: { citation: Citation }) {
       icon="menu-book"
       text={t('assistant.citation', { guide, section })}
       label={t('assistant.openCitation', { guide, section })}
-      onPress={() => navigation.navigate('GuideDetail', { guideId, sectionId })}
+      onPress={() =>
+        navigation.navigate('GuideDetail', { guideId, sectionId, citation })
+      }
     />
   );
 }
@@ -60,6 +63,7 @@ export function ReplyContent({ message }: { message: ChatMessage }) {
           onPress={() => openTab('Guides')}
         />
         <EmergencyCallButton />
+        <EmergencyCardGrid />
       </>
     );
   }

@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar, View } from 'react-native';
 import { t } from '../../i18n';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { createStyles } from '../../theme';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
@@ -10,6 +11,7 @@ import { OnboardingPage } from './OnboardingPage';
 
 export function WelcomePage({ onContinue }: { onContinue(): void }) {
   const styles = useStyles();
+  const navigation = useAppNavigation();
   const isFocused = useIsFocused();
   return (
     <View style={styles.page}>
@@ -17,11 +19,21 @@ export function WelcomePage({ onContinue }: { onContinue(): void }) {
       <BrandBackground />
       <OnboardingPage
         footer={
-          <Button
-            variant="onBrand"
-            label={t('onboarding.start')}
-            onPress={onContinue}
-          />
+          <>
+            <Button
+              variant="danger"
+              icon="emergency"
+              label={t('cards.openList')}
+              detail={t('cards.openListDetail')}
+              style={styles.emergencyButton}
+              onPress={() => navigation.navigate('CardList')}
+            />
+            <Button
+              variant="onBrand"
+              label={t('onboarding.start')}
+              onPress={onContinue}
+            />
+          </>
         }
       >
         <Logo size={120} />
@@ -44,4 +56,5 @@ export function WelcomePage({ onContinue }: { onContinue(): void }) {
 
 const useStyles = createStyles(({ colors }) => ({
   page: { flex: 1, backgroundColor: colors.brand },
+  emergencyButton: { borderWidth: 2, borderColor: colors.white },
 }));

@@ -1,21 +1,25 @@
 import { assistant } from './assistant';
+import { cards } from './cards';
 import { common } from './common';
 import { downloads } from './downloads';
 import { guides } from './guides';
 import { home } from './home';
 import { onboarding } from './onboarding';
 import { permissions } from './permissions';
+import { readAloud } from './readAloud';
 import { settings } from './settings';
 import { storage } from './storage';
 
 export const english = {
   assistant,
+  cards,
   common,
   downloads,
   guides,
   home,
   onboarding,
   permissions,
+  readAloud,
   settings,
   storage,
 };

@@ -1,3 +1,4 @@
+import { EmergencyCardGrid } from '../../components/cards/EmergencyCardGrid';
 import { ActionCard, ActionGrid } from '../../components/common/ActionCard';
 import { EmergencyCallButton } from '../../components/common/EmergencyCallButton';
 import { PermissionNotice } from '../../components/common/PermissionNotice';
@@ -28,6 +29,7 @@ export function HomeScreen() {
           onPress={() => openTab('Guides')}
         />
       </ActionGrid>
+      <EmergencyCardGrid />
       <PermissionNotice name="location" />
     </Screen>
   );

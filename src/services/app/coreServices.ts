@@ -1,9 +1,12 @@
 import type { Device } from '../../device';
 import type { Storage } from '../../storage/openStorage';
+import { MetronomeService } from '../cards/MetronomeService';
+import { TourniquetService } from '../cards/TourniquetService';
 import { LocationService } from '../location/LocationService';
 import { NetworkService } from '../network/NetworkService';
 import { PermissionService } from '../permissions/PermissionService';
 import { SettingsService } from '../settings/SettingsService';
+import { ReadAloudService } from '../speech/ReadAloudService';
 import { SystemService } from '../system/SystemService';
 import type { Scope } from './Scope';
 
@@ -16,6 +19,9 @@ export interface CoreServices {
   network: NetworkService;
   permissions: PermissionService;
   location: LocationService;
+  metronome: MetronomeService;
+  tourniquet: TourniquetService;
+  readAloud: ReadAloudService;
 }
 
 export function createCoreServices(device: Device, scope: Scope): CoreServices {
@@ -30,7 +36,18 @@ export function createCoreServices(device: Device, scope: Scope): CoreServices {
     settings,
     permissions,
   });
-  return { device, scope, system, settings, network, permissions, location };
+  return {
+    device,
+    scope,
+    system,
+    settings,
+    network,
+    permissions,
+    location,
+    metronome: new MetronomeService({ device, scope }),
+    tourniquet: new TourniquetService({ device, scope }),
+    readAloud: new ReadAloudService({ device, scope }),
+  };
 }
 
 export async function attachStorage(
@@ -38,4 +55,5 @@ export async function attachStorage(
   storage: Storage,
 ): Promise<void> {
   await core.settings.attachStorage(storage);
+  await core.tourniquet.attachStorage(storage);
 }

@@ -1,0 +1,134 @@
+import type { ReactNode } from 'react';
+import {
+  I18nManager,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
+import Svg, { G } from 'react-native-svg';
+import { t } from '../../i18n';
+import type { SchematicName } from '../../models/card';
+import { SPACING } from '../../theme';
+import { AppText } from '../common/AppText';
+import { Card } from '../common/Card';
+import {
+  Figure,
+  Hand,
+  InfantNippleLine,
+  LeaderLine,
+  Pad,
+  PressurePoint,
+} from './schematicParts';
+
+const WINDOW_HEIGHT_FRACTION = 0.23;
+
+interface Drawing {
+  shapes: ReactNode;
+  /** Headings over the viewer's left and right halves. */
+  sideLabels?: [string, string];
+}
+
+const DRAWINGS: Record<SchematicName, Drawing> = {
+  handsAdult: {
+    shapes: (
+      <>
+        <Figure ageGroup="adult" />
+        <Hand pose="flat" transform="translate(0 136) rotate(14) scale(1 -1)" />
+        <Hand pose="flat" transform="translate(0 135) rotate(-14)" />
+        <PressurePoint y={135} />
+      </>
+    ),
+  },
+  handsChild: {
+    shapes: (
+      <>
+        <Figure ageGroup="child" />
+        <Hand pose="flat" transform="translate(0 135)" />
+        <PressurePoint y={135} />
+      </>
+    ),
+  },
+  handsInfant: {
+    shapes: (
+      <>
+        <Figure ageGroup="infant" />
+        <InfantNippleLine />
+        <Hand pose="encircling" />
+        <Hand pose="encircling" transform="scale(-1 1)" />
+        <PressurePoint y={123} />
+      </>
+    ),
+  },
+  pads: {
+    sideLabels: [
+      t('cards.schematics.theirRight'),
+      t('cards.schematics.theirLeft'),
+    ],
+    shapes: (
+      <>
+        <Figure ageGroup="adult" />
+        <LeaderLine path="M-100 2V109H-40M100 2V160H52" />
+        <Pad transform="translate(-27 109)" />
+        <Pad transform="translate(41 160) rotate(6)" />
+      </>
+    ),
+  },
+  padsFrontBack: {
+    sideLabels: [t('cards.schematics.chest'), t('cards.schematics.back')],
+    shapes: (
+      <>
+        <G transform="translate(-92 0)">
+          <Figure ageGroup="infant" />
+          <Pad transform="translate(0 118) scale(1.25)" />
+        </G>
+        <G transform="translate(92 0)">
+          <Figure ageGroup="infant" side="back" />
+          <Pad transform="translate(0 118) scale(1.25)" />
+        </G>
+      </>
+    ),
+  },
+};
+
+export function Schematic({ name }: { name: SchematicName }) {
+  const { height } = useWindowDimensions();
+  const { shapes, sideLabels } = DRAWINGS[name];
+  const caption = t(`cards.schematics.${name}`);
+  return (
+    <Card accessible role="img" aria-label={caption} style={styles.card}>
+      {sideLabels && (
+        <View style={styles.sideLabels}>
+          {sideLabels.map(label => (
+            <AppText
+              key={label}
+              variant="cardTitle"
+              tone="danger"
+              align="center"
+              style={styles.sideLabel}
+            >
+              {label}
+            </AppText>
+          ))}
+        </View>
+      )}
+      <Svg
+        width="100%"
+        height={height * WINDOW_HEIGHT_FRACTION}
+        viewBox="-184 0 368 200"
+        preserveAspectRatio="xMidYMax meet"
+      >
+        {shapes}
+      </Svg>
+      <AppText variant="secondary" color="mutedText" align="center">
+        {caption}
+      </AppText>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: SPACING.xs, padding: SPACING.md },
+  // The drawing is not mirrored in a right-to-left locale, so its labels must not be.
+  sideLabels: { flexDirection: I18nManager.isRTL ? 'row-reverse' : 'row' },
+  sideLabel: { flex: 1 },
+});
