@@ -1,0 +1,15 @@
+export const map = {
+  showList: 'Show as a list',
+  showMap: 'Show the map',
+  zoomIn: 'Zoom in',
+  zoomOut: 'Zoom out',
+  recenter: 'Centre on my position',
+  userPosition: 'Your position',
+  cluster: '{{count}} places. Zoom in',
+  sos: 'SOS',
+  osmAttribution: '© OpenStreetMap contributors',
+  emptyTitle: 'No map saved yet',
+  outsideRegions: 'This area is not saved on your phone.',
+  saveArea: 'Save this area',
+  regionStatus: '{{name}}: {{status}}',
+};
