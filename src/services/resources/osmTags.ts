@@ -1,0 +1,83 @@
+import {
+  CATEGORY_BY_KIND,
+  type ResourceKind,
+  type WaterSafety,
+} from '../../models/resource';
+
+export type Tags = Partial<Record<string, string>>;
+
+type TagRule = [
+  kind: ResourceKind,
+  key: string,
+  value: string,
+  requiredKey?: string,
+];
+
+/**
+ * Drives both the query and the classification; the first match wins.
+ * `amenity=shelter` is absent because it mostly marks bus shelters.
+ */
+export const TAG_RULES: TagRule[] = [
+  ['hospital', 'amenity', 'hospital'],
+  ['fireStation', 'amenity', 'fire_station'],
+  ['policeStation', 'amenity', 'police'],
+  ['pharmacy', 'amenity', 'pharmacy'],
+  ['fuelStation', 'amenity', 'fuel'],
+  ['hospital', 'healthcare', 'hospital'],
+  ['pharmacy', 'healthcare', 'pharmacy'],
+  ['emergencyShelter', 'emergency:social_facility', 'shelter'],
+  ['socialShelter', 'social_facility', 'shelter'],
+  ['assemblyPoint', 'emergency', 'assembly_point'],
+  ['foodBank', 'social_facility', 'food_bank'],
+  ['foodBank', 'amenity', 'food_bank'],
+  ['soupKitchen', 'social_facility', 'soup_kitchen'],
+  ['tap', 'man_made', 'water_tap', 'drinking_water'],
+  ['well', 'man_made', 'water_well', 'drinking_water'],
+  ['spring', 'natural', 'spring', 'drinking_water'],
+  ['drinkingWater', 'amenity', 'drinking_water'],
+  ['waterPoint', 'amenity', 'water_point'],
+  ['carRepair', 'shop', 'car_repair'],
+  ['tireShop', 'shop', 'tyres'],
+  ['motorcycleRepair', 'shop', 'motorcycle_repair'],
+];
+
+function isUnavailable(tags: Tags): boolean {
+  return (
+    tags.access === 'private' ||
+    tags.access === 'no' ||
+    tags.disused === 'yes' ||
+    tags.abandoned === 'yes' ||
+    /\((historical|closed)\)/i.test(tags.name ?? '')
+  );
+}
+
+/** Returns null for an element that the app must not offer as a resource. */
+export function findResourceKind(tags: Tags): ResourceKind | null {
+  const kind = TAG_RULES.find(
+    ([, key, value, requiredKey]) =>
+      tags[key] === value && (!requiredKey || tags[requiredKey]),
+  )?.[0];
+  if (!kind || isUnavailable(tags)) {
+    return null;
+  }
+  const isUndrinkable =
+    CATEGORY_BY_KIND[kind] === 'water' && tags.drinking_water === 'no';
+  return isUndrinkable ? null : kind;
+}
+
+export function getWaterSafety(tags: Tags): WaterSafety {
+  if (tags['drinking_water:legal'] === 'no') {
+    return 'unsafe';
+  }
+  // Only the two amenity rules match without the tag, and both imply "yes".
+  switch (tags.drinking_water ?? 'yes') {
+    case 'yes':
+    case 'treated':
+      return 'drinkable';
+    case 'boil':
+    case 'untreated':
+      return 'boil';
+    default:
+      return 'unknown';
+  }
+}
