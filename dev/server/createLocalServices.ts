@@ -1,9 +1,13 @@
 import express, { type Express } from 'express';
+import { createOverpassService } from './maps/createOverpassService';
+import { createTileService } from './maps/createTileService';
 
 /** Stands in for every remote host; each is mounted under its host name. */
 export function createLocalServices(): Express {
   const app = express();
   app.use('/packs.holdfast.test', express.static('dist/packs'));
+  app.use('/tiles.holdfast.test', createTileService());
+  app.use('/overpass.holdfast.test', createOverpassService());
   app.use((_request, response) => response.sendStatus(404));
   return app;
 }

@@ -15,6 +15,11 @@ import { createSystem } from './system';
 /** dev/server answers for these hosts. */
 export const DEV_CONFIG: BuildConfig = {
   packCatalogUrl: 'https://packs.holdfast.test/catalog.json',
+  tiles: {
+    url: 'https://tiles.holdfast.test/{z}/{x}/{y}.png',
+    attribution: '© OpenStreetMap contributors',
+  },
+  overpassUrl: 'https://overpass.holdfast.test/api/interpreter',
 };
 
 export interface StandInOptions extends Pick<Device, 'bundledContent'> {

@@ -8,6 +8,21 @@ export const buildConfigSchema = z.strictObject({
     .regex(/^[ -~]+$/, 'Expected printable ASCII')
     .optional(),
   packCatalogUrl: httpsUrlSchema.optional(),
+  tiles: z
+    .strictObject({
+      url: httpsUrlSchema.refine(
+        url =>
+          url
+            .match(/\{\w*\}/g)
+            ?.sort()
+            .join('') === '{x}{y}{z}',
+        'Expected the placeholders {z}, {x} and {y}, and no others',
+      ),
+      attribution: z.string().min(1),
+    })
+    .optional(),
+  overpassUrl: httpsUrlSchema.optional(),
+  googleMapsApiKey: z.string().min(1).optional(),
 });
 
 export type BuildConfig = z.infer<typeof buildConfigSchema>;

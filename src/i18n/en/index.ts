@@ -4,9 +4,12 @@ import { common } from './common';
 import { downloads } from './downloads';
 import { guides } from './guides';
 import { home } from './home';
+import { map } from './map';
 import { onboarding } from './onboarding';
 import { permissions } from './permissions';
 import { readAloud } from './readAloud';
+import { regions } from './regions';
+import { resources } from './resources';
 import { settings } from './settings';
 import { storage } from './storage';
 
@@ -17,9 +20,12 @@ export const english = {
   downloads,
   guides,
   home,
+  map,
   onboarding,
   permissions,
   readAloud,
+  regions,
+  resources,
   settings,
   storage,
 };

@@ -1,5 +1,9 @@
 import type { Migration } from '../migrateDatabase';
 import { initialMigration } from './001-initial';
+import { mapsMigration } from './002-maps';
 
 /** Append only: a released migration never changes. The database version is the length. */
-export const MIGRATIONS: readonly Migration[] = [initialMigration];
+export const MIGRATIONS: readonly Migration[] = [
+  initialMigration,
+  mapsMigration,
+];
