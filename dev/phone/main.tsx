@@ -4,13 +4,14 @@ import { App } from '../../App';
 import bundledContentJson from '../../dist/bundledContent.json?raw';
 import { Application } from '../../src/services/app/Application';
 import { createStandInDevice } from '../standIns/createStandInDevice';
-import { connectToWorkbench } from './connectToWorkbench';
+import { connectToRadioMedium, connectToWorkbench } from './connectToWorkbench';
 import { createBrowserDisk } from './createBrowserDisk';
 
 const phoneId = window.name;
 const application = new Application(
   createStandInDevice({
     phone: connectToWorkbench(phoneId),
+    radioMedium: connectToRadioMedium(),
     disk: createBrowserDisk(phoneId),
     servicesUrl: `${location.origin}/services`,
     bundledContent: JSON.parse(bundledContentJson),

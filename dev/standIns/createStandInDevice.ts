@@ -1,13 +1,17 @@
 import type { Device } from '../../src/device';
 import { systemClock, type Clock } from '../../src/device/clock';
 import type { BuildConfig } from '../../src/models/buildConfig';
+import { createCompass } from './compass';
 import { cryptography } from './cryptography';
 import { createDatabaseDriver, createFileSystem, type Disk } from './disk';
+import { createForegroundService } from './foregroundService';
 import { createGeolocation } from './geolocation';
 import { createKeystore } from './keystore';
 import { createNetwork } from './network';
 import { createNotifications } from './notifications';
 import { createPermissions } from './permissions';
+import { createRadio, type RadioMediumAccess } from './radio';
+import { RadioMedium } from './RadioMedium';
 import type { SimulatedPhone } from './simulatedPhone';
 import { createSpeechOutput } from './speechOutput';
 import { createSystem } from './system';
@@ -27,6 +31,8 @@ export interface StandInOptions extends Pick<Device, 'bundledContent'> {
   disk: Disk;
   servicesUrl: string;
   clock?: Clock;
+  /** Phones that share a medium can reach each other. */
+  radioMedium?: RadioMediumAccess;
 }
 
 export function createStandInDevice(options: StandInOptions): Device {
@@ -36,20 +42,24 @@ export function createStandInDevice(options: StandInOptions): Device {
     servicesUrl,
     bundledContent,
     clock = systemClock,
+    radioMedium = new RadioMedium(clock),
   } = options;
   const fileSystem = createFileSystem(phone, disk);
   return {
     config: DEV_CONFIG,
     bundledContent,
     clock,
+    compass: createCompass(phone),
     cryptography,
     databaseDriver: createDatabaseDriver(phone, disk),
     fileSystem,
+    foregroundService: createForegroundService(phone),
     geolocation: createGeolocation(phone, clock),
     keystore: createKeystore(phone),
     network: createNetwork(phone, servicesUrl, fileSystem),
     notifications: createNotifications(phone),
     permissions: createPermissions(phone),
+    radio: createRadio(phone, radioMedium),
     speechOutput: createSpeechOutput(phone, clock),
     system: createSystem(phone),
   };

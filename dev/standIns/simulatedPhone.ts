@@ -1,4 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { ForegroundServiceOptions } from '../../src/device/foregroundService';
 import type { LocalNotification } from '../../src/device/notifications';
 import type { Coordinates } from '../../src/models/location';
 import type {
@@ -24,6 +25,11 @@ export interface PhoneState {
   networkSpeed: 'fast' | 'slow' | 'stalled';
   position: Coordinates;
   hasGpsSignal: boolean;
+  /** Clockwise from magnetic north; null on a phone without a compass. */
+  headingDegrees: number | null;
+  isBluetoothOn: boolean;
+  isBluetoothPromptOpen: boolean;
+  foregroundService: ForegroundServiceOptions | null;
   regionCode: string | null;
   languageTags: string[];
   permissions: Record<PermissionName, PermissionStatus>;
@@ -50,6 +56,10 @@ export function createSimulatedPhone(
     networkSpeed: 'fast',
     position: DEFAULT_POSITION,
     hasGpsSignal: true,
+    headingDegrees: 0,
+    isBluetoothOn: true,
+    isBluetoothPromptOpen: false,
+    foregroundService: null,
     regionCode: 'US',
     languageTags: ['en-US'],
     permissions: {

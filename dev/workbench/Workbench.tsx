@@ -3,6 +3,7 @@ import { LocationPanel } from './panels/LocationPanel';
 import { NetworkPanel } from './panels/NetworkPanel';
 import { NotificationPanel } from './panels/NotificationPanel';
 import { PermissionPanel } from './panels/PermissionPanel';
+import { PhonesPanel } from './panels/PhonesPanel';
 import { SystemPanel } from './panels/SystemPanel';
 import { PhoneFrame } from './PhoneFrame';
 import { useWorkbenchStore } from './workbenchStore';
@@ -18,6 +19,7 @@ export function Workbench() {
       </main>
       <aside className="sidebar">
         <h1>Holdfast workbench</h1>
+        <PhonesPanel />
         <NetworkPanel />
         <LocationPanel />
         <PermissionPanel />

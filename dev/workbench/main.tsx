@@ -1,8 +1,13 @@
 import { createRoot } from 'react-dom/client';
 import { Workbench } from './Workbench';
-import { getPhone, restartApp, setAppRunning } from './workbenchStore';
+import {
+  getPhone,
+  radioMedium,
+  restartApp,
+  setAppRunning,
+} from './workbenchStore';
 
-const workbench = { getPhone, restartApp, setAppRunning };
+const workbench = { getPhone, radioMedium, restartApp, setAppRunning };
 
 declare global {
   interface Window {

@@ -44,6 +44,7 @@ figcaption {
   text-align: center;
 }
 .phone-screen {
+  position: relative;
   box-sizing: content-box;
   display: grid;
   place-items: center;
@@ -53,6 +54,18 @@ figcaption {
   border-radius: 24px;
   background: #0f172a;
   overflow: hidden;
+}
+.phone[aria-current='true']:not(:only-of-type) .phone-screen {
+  border-color: var(--primary);
+}
+.system-prompt {
+  position: absolute;
+  inset: 8px 8px auto 56px;
+  padding: 8px 12px;
+  border: 1px solid var(--border);
+  border-radius: 12px;
+  background: var(--card);
+  box-shadow: 0 4px 12px rgb(0 0 0 / 30%);
 }
 iframe {
   width: 100%;
@@ -132,6 +145,10 @@ button:disabled {
 button[aria-pressed='true'] {
   background: var(--primary);
   color: var(--card);
+}
+.phone-controls {
+  padding-top: 6px;
+  border-top: 1px dashed var(--border);
 }
 .hint {
   margin: 0;

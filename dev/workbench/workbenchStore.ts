@@ -1,10 +1,19 @@
 import { flushSync } from 'react-dom';
 import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
+import { systemClock } from '../../src/device/clock';
+import { offsetPosition } from '../standIns/offsetPosition';
+import { RadioMedium } from '../standIns/RadioMedium';
 import {
   createSimulatedPhone,
   type SimulatedPhone,
 } from '../standIns/simulatedPhone';
+
+export const PHONE_IDS = ['A', 'B', 'C', 'D', 'E'];
+// In range of the previous phone only, so that a third phone needs a relay.
+const NEW_PHONE_OFFSET_METERS = 40;
+
+export const radioMedium = new RadioMedium(systemClock);
 
 interface WorkbenchState {
   phoneIds: string[];
@@ -60,4 +69,28 @@ export function setAppRunning(phoneId: string, isRunning: boolean): void {
 export function restartApp(phoneId: string): void {
   setAppRunning(phoneId, false);
   setAppRunning(phoneId, true);
+}
+
+export function selectPhone(selectedPhoneId: string): void {
+  useWorkbenchStore.setState({ selectedPhoneId });
+}
+
+/** Places the next phone east of the last one. */
+export function addPhone(): void {
+  const { phoneIds } = useWorkbenchStore.getState();
+  const phoneId = PHONE_IDS[phoneIds.length]!;
+  const { position } = getPhone(phoneIds.at(-1)!).getState();
+  getPhone(phoneId).setState({
+    position: offsetPosition(position, { eastMeters: NEW_PHONE_OFFSET_METERS }),
+  });
+  useWorkbenchStore.setState({ phoneIds: [...phoneIds, phoneId] });
+}
+
+/** The phone keeps its storage for the next time that it is added. */
+export function removeLastPhone(): void {
+  useWorkbenchStore.setState(({ phoneIds, selectedPhoneId }) => ({
+    phoneIds: phoneIds.slice(0, -1),
+    selectedPhoneId:
+      selectedPhoneId === phoneIds.at(-1) ? 'A' : selectedPhoneId,
+  }));
 }

@@ -1,14 +1,17 @@
 import type { BuildConfig } from '../models/buildConfig';
 import type { BundledContent } from './bundledContent';
 import type { Clock } from './clock';
+import type { Compass } from './compass';
 import type { Cryptography } from './cryptography';
 import type { DatabaseDriver } from './database';
 import type { FileSystem } from './fileSystem';
+import type { ForegroundService } from './foregroundService';
 import type { Geolocation } from './geolocation';
 import type { Keystore } from './keystore';
 import type { Network } from './network';
 import type { Notifications } from './notifications';
 import type { Permissions } from './permissions';
+import type { Radio } from './radio';
 import type { SpeechOutput } from './speechOutput';
 import type { System } from './system';
 
@@ -17,14 +20,17 @@ export interface Device {
   config: BuildConfig;
   bundledContent: BundledContent;
   clock: Clock;
+  compass: Compass;
   cryptography: Cryptography;
   databaseDriver: DatabaseDriver;
   fileSystem: FileSystem;
+  foregroundService: ForegroundService;
   geolocation: Geolocation;
   keystore: Keystore;
   network: Network;
   notifications: Notifications;
   permissions: Permissions;
+  radio: Radio;
   speechOutput: SpeechOutput;
   system: System;
 }

@@ -23,7 +23,11 @@ export const common = {
     w: 'west',
     nw: 'north-west',
   },
-  notificationChannels: { alert: 'Severe alerts', sos: 'SOS nearby' },
+  notificationChannels: {
+    alert: 'Severe alerts',
+    sos: 'SOS nearby',
+    relay: 'Listening for an SOS',
+  },
   actionOn: '{{action}}: {{subject}}',
   saveFailed: 'That could not be saved. Check that your phone has free space.',
   linkCopied: 'You are offline, so the link was copied.',
