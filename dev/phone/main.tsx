@@ -6,13 +6,20 @@ import { Application } from '../../src/services/app/Application';
 import { createStandInDevice } from '../standIns/createStandInDevice';
 import { connectToRadioMedium, connectToWorkbench } from './connectToWorkbench';
 import { createBrowserDisk } from './createBrowserDisk';
+import { createWasmModelRuntime } from './createWasmModelRuntime';
 
 const phoneId = window.name;
+const disk = createBrowserDisk(phoneId);
+const modelsResponse = await fetch(
+  '/services/models.holdfast.test/config.json',
+);
 const application = new Application(
   createStandInDevice({
     phone: connectToWorkbench(phoneId),
     radioMedium: connectToRadioMedium(),
-    disk: createBrowserDisk(phoneId),
+    disk,
+    models: await modelsResponse.json(),
+    modelRuntime: createWasmModelRuntime(disk),
     servicesUrl: `${location.origin}/services`,
     bundledContent: JSON.parse(bundledContentJson),
   }),

@@ -1,4 +1,5 @@
 import express, { type Express } from 'express';
+import { createModelService } from './createModelService';
 import { createOverpassService } from './maps/createOverpassService';
 import { createTileService } from './maps/createTileService';
 
@@ -6,6 +7,11 @@ import { createTileService } from './maps/createTileService';
 export function createLocalServices(): Express {
   const app = express();
   app.use('/packs.holdfast.test', express.static('dist/packs'));
+  app.use('/models.holdfast.test', createModelService());
+  app.use(
+    '/llama-wasm',
+    express.static('node_modules/@fugood/node-llama-wasm'),
+  );
   app.use('/tiles.holdfast.test', createTileService());
   app.use('/overpass.holdfast.test', createOverpassService());
   app.use((_request, response) => response.sendStatus(404));

@@ -14,6 +14,7 @@ import { createRadio, type RadioMediumAccess } from './radio';
 import { RadioMedium } from './RadioMedium';
 import type { SimulatedPhone } from './simulatedPhone';
 import { createSpeechOutput } from './speechOutput';
+import { createSpeechRecognition } from './speechRecognition';
 import { createSystem } from './system';
 
 /** dev/server answers for these hosts. */
@@ -31,6 +32,8 @@ export interface StandInOptions extends Pick<Device, 'bundledContent'> {
   disk: Disk;
   servicesUrl: string;
   clock?: Clock;
+  models?: BuildConfig['models'];
+  modelRuntime?: Device['modelRuntime'];
   /** Phones that share a medium can reach each other. */
   radioMedium?: RadioMediumAccess;
 }
@@ -46,7 +49,7 @@ export function createStandInDevice(options: StandInOptions): Device {
   } = options;
   const fileSystem = createFileSystem(phone, disk);
   return {
-    config: DEV_CONFIG,
+    config: { ...DEV_CONFIG, models: options.models },
     bundledContent,
     clock,
     compass: createCompass(phone),
@@ -56,11 +59,16 @@ export function createStandInDevice(options: StandInOptions): Device {
     foregroundService: createForegroundService(phone),
     geolocation: createGeolocation(phone, clock),
     keystore: createKeystore(phone),
+    modelRuntime: options.modelRuntime ?? {
+      loadModel: () =>
+        Promise.reject(new Error('options.modelRuntime is not set')),
+    },
     network: createNetwork(phone, servicesUrl, fileSystem),
     notifications: createNotifications(phone),
     permissions: createPermissions(phone),
     radio: createRadio(phone, radioMedium),
     speechOutput: createSpeechOutput(phone, clock),
+    speechRecognition: createSpeechRecognition(phone),
     system: createSystem(phone),
   };
 }

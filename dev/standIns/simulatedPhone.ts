@@ -37,6 +37,10 @@ export interface PhoneState {
   isKeepAwake: boolean;
   hapticCount: number;
   hasOfflineVoice: boolean;
+  hasOfflineRecognition: boolean;
+  /** What the microphone hears while it is open. */
+  spokenText: string;
+  isMicrophoneOpen: boolean;
   isKeystoreLocked: boolean;
   secrets: Record<string, string>;
   freeBytes: number;
@@ -72,6 +76,9 @@ export function createSimulatedPhone(
     isKeepAwake: false,
     hapticCount: 0,
     hasOfflineVoice: true,
+    hasOfflineRecognition: true,
+    spokenText: 'someone is choking',
+    isMicrophoneOpen: false,
     isKeystoreLocked: false,
     secrets: {},
     freeBytes: 20e9,

@@ -5,6 +5,7 @@ import { NotificationPanel } from './panels/NotificationPanel';
 import { PermissionPanel } from './panels/PermissionPanel';
 import { PhonesPanel } from './panels/PhonesPanel';
 import { SystemPanel } from './panels/SystemPanel';
+import { VoicePanel } from './panels/VoicePanel';
 import { PhoneFrame } from './PhoneFrame';
 import { useWorkbenchStore } from './workbenchStore';
 
@@ -24,6 +25,7 @@ export function Workbench() {
         <LocationPanel />
         <PermissionPanel />
         <SystemPanel />
+        <VoicePanel />
         <NotificationPanel />
         <ActivityPanel />
       </aside>

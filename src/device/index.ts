@@ -8,11 +8,13 @@ import type { FileSystem } from './fileSystem';
 import type { ForegroundService } from './foregroundService';
 import type { Geolocation } from './geolocation';
 import type { Keystore } from './keystore';
+import type { ModelRuntime } from './modelRuntime';
 import type { Network } from './network';
 import type { Notifications } from './notifications';
 import type { Permissions } from './permissions';
 import type { Radio } from './radio';
 import type { SpeechOutput } from './speechOutput';
+import type { SpeechRecognition } from './speechRecognition';
 import type { System } from './system';
 
 /** Everything the app needs from its host. The entry point injects it. */
@@ -27,10 +29,12 @@ export interface Device {
   foregroundService: ForegroundService;
   geolocation: Geolocation;
   keystore: Keystore;
+  modelRuntime: ModelRuntime;
   network: Network;
   notifications: Notifications;
   permissions: Permissions;
   radio: Radio;
   speechOutput: SpeechOutput;
+  speechRecognition: SpeechRecognition;
   system: System;
 }

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { modelsConfigSchema } from './languageModel';
 import { httpsUrlSchema } from './schemas';
 
 export const buildConfigSchema = z.strictObject({
@@ -8,6 +9,7 @@ export const buildConfigSchema = z.strictObject({
     .regex(/^[ -~]+$/, 'Expected printable ASCII')
     .optional(),
   packCatalogUrl: httpsUrlSchema.optional(),
+  models: modelsConfigSchema.optional(),
   tiles: z
     .strictObject({
       url: httpsUrlSchema.refine(

@@ -1,4 +1,7 @@
 import Tts from '@iternio/react-native-tts';
+import Voice from '@react-native-voice/voice';
+import { initLlama } from 'llama.rn';
+import { NativeModules } from 'react-native';
 import QuickCrypto from 'react-native-quick-crypto';
 import type { Device } from '../device';
 import { systemClock } from '../device/clock';
@@ -9,11 +12,13 @@ import { fileSystem } from './fileSystem';
 import { foregroundService } from './foregroundService';
 import { geolocation } from './geolocation';
 import { keystore } from './keystore';
+import { createModelRuntime } from './modelRuntime';
 import { network } from './network';
 import { notifications } from './notifications';
 import { permissions } from './permissions';
 import { radio } from './radio';
 import { createSpeechOutput } from './speechOutput';
+import { createSpeechRecognition } from './speechRecognition';
 import { system } from './system';
 
 export function createPhoneDevice(
@@ -29,11 +34,19 @@ export function createPhoneDevice(
     foregroundService,
     geolocation,
     keystore,
+    modelRuntime: createModelRuntime((path, options) =>
+      initLlama({ ...options, model: fileSystem.getAbsolutePath(path) }),
+    ),
     network,
     notifications,
     permissions,
     radio,
     speechOutput: createSpeechOutput(Tts, system.platform),
+    speechRecognition: createSpeechRecognition(
+      Voice,
+      NativeModules.Voice,
+      system.platform,
+    ),
     system,
   };
 }

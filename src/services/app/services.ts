@@ -1,10 +1,12 @@
 import type { Storage } from '../../storage/openStorage';
 import { AssistantService } from '../assistant/AssistantService';
 import { DownloadService } from '../downloads/DownloadService';
+import { LanguageModelService } from '../languageModels/LanguageModelService';
 import { RegionService } from '../maps/RegionService';
 import { TileService } from '../maps/TileService';
 import { PackService } from '../packs/PackService';
 import { ResourceService } from '../resources/ResourceService';
+import { VoiceService } from '../voice/VoiceService';
 import type { CoreServices } from './coreServices';
 
 /** Stage two: every service, available once storage is open. */
@@ -12,7 +14,9 @@ export interface Services extends CoreServices {
   storage: Storage;
   downloads: DownloadService;
   packs: PackService;
+  languageModels: LanguageModelService;
   assistant: AssistantService;
+  voice: VoiceService;
   regions: RegionService;
   tiles: TileService;
   resources: ResourceService;
@@ -26,9 +30,21 @@ export function createServices(core: CoreServices, storage: Storage): Services {
   const base = { ...core, storage };
   const downloads = new DownloadService(base);
   const packs = new PackService({ ...base, downloads });
+  const languageModels = new LanguageModelService({ ...base, downloads });
   const assistant = new AssistantService({ ...base, packs });
+  const voice = new VoiceService(base);
   const regions = new RegionService(base);
   const tiles = new TileService({ ...base, regions });
   const resources = new ResourceService({ ...base, regions });
-  return { ...base, downloads, packs, assistant, regions, tiles, resources };
+  return {
+    ...base,
+    downloads,
+    packs,
+    languageModels,
+    assistant,
+    voice,
+    regions,
+    tiles,
+    resources,
+  };
 }

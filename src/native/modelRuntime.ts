@@ -1,0 +1,117 @@
+import type { GenerationRequest, ModelRuntime } from '../device/modelRuntime';
+import type { Pooling } from '../models/languageModel';
+
+const INSTRUCT_CONTEXT_TOKENS = 4096;
+const EMBEDDER_CONTEXT_TOKENS = 512;
+// Leaves room for the special tokens that `tokenize` does not count.
+const MAX_EMBEDDED_TOKENS = EMBEDDER_CONTEXT_TOKENS - 8;
+const EUCLIDEAN_NORM = 2;
+
+function createContextOptions(pooling?: Pooling) {
+  const commonOptions = { n_parallel: 1, n_gpu_layers: 0, ctx_shift: false };
+  return pooling
+    ? {
+        ...commonOptions,
+        embedding: true,
+        pooling_type: pooling,
+        n_ctx: EMBEDDER_CONTEXT_TOKENS,
+        // A non-causal model must receive its whole input in one batch.
+        n_batch: EMBEDDER_CONTEXT_TOKENS,
+        n_ubatch: EMBEDDER_CONTEXT_TOKENS,
+      }
+    : { ...commonOptions, n_ctx: INSTRUCT_CONTEXT_TOKENS };
+}
+
+function createCompletionOptions(request: GenerationRequest) {
+  return {
+    messages: [
+      { role: 'system', content: request.systemPrompt },
+      { role: 'user', content: request.userPrompt },
+    ],
+    jinja: true,
+    enable_thinking: false,
+    grammar: request.grammar,
+    n_predict: request.maxTokens,
+    temperature: 0,
+  };
+}
+
+export type ContextOptions = ReturnType<typeof createContextOptions>;
+
+/** The API that llama.rn shares with its makers' Node and WebAssembly builds. */
+export interface LlamaContext {
+  completion(
+    options: ReturnType<typeof createCompletionOptions>,
+    onToken: (data: { token: string }) => void,
+  ): Promise<{ context_full: boolean }>;
+  stopCompletion(): unknown;
+  tokenize(text: string): Promise<{ tokens: ArrayLike<number> }>;
+  embedding(
+    text: string,
+    options: { embd_normalize: number },
+  ): Promise<{ embedding: ArrayLike<number> }>;
+  release(): Promise<void>;
+}
+
+async function generateText(
+  context: LlamaContext,
+  request: GenerationRequest,
+): Promise<void> {
+  const { signal, onText } = request;
+  if (signal.aborted) {
+    return;
+  }
+  const stopCompletion = () => context.stopCompletion();
+  signal.addEventListener('abort', stopCompletion);
+  try {
+    const result = await context.completion(
+      createCompletionOptions(request),
+      // llama.rn resets its stop flag when decoding starts, so an early stop is repeated.
+      ({ token }) => (signal.aborted ? stopCompletion() : onText(token)),
+    );
+    if (result.context_full) {
+      throw new RangeError(`Prompt exceeds ${INSTRUCT_CONTEXT_TOKENS} tokens`);
+    }
+  } finally {
+    signal.removeEventListener('abort', stopCompletion);
+  }
+}
+
+async function embedText(
+  context: LlamaContext,
+  text: string,
+): Promise<Float32Array> {
+  const { tokens } = await context.tokenize(text);
+  if (tokens.length > MAX_EMBEDDED_TOKENS) {
+    const characters = [...text];
+    const keptCount = (characters.length * MAX_EMBEDDED_TOKENS) / tokens.length;
+    return embedText(context, characters.slice(0, keptCount).join(''));
+  }
+  const { embedding } = await context.embedding(text, {
+    embd_normalize: EUCLIDEAN_NORM,
+  });
+  const vector = Float32Array.from(embedding);
+  // llama.rn reports a failed evaluation as a zero vector.
+  if (!vector.some(Boolean)) {
+    throw new Error('The embedding has no nonzero component');
+  }
+  return vector;
+}
+
+export function createModelRuntime(
+  createContext: (
+    path: string,
+    options: ContextOptions,
+  ) => Promise<LlamaContext>,
+): ModelRuntime {
+  return {
+    async loadModel(path, pooling) {
+      const context = await createContext(path, createContextOptions(pooling));
+      return {
+        generateText: request => generateText(context, request),
+        embedText: text => embedText(context, text),
+        releaseModel: () => context.release(),
+      };
+    },
+  };
+}
