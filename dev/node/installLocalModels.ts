@@ -1,51 +1,31 @@
 import { once } from 'node:events';
-import { createRequire } from 'node:module';
 import type { AddressInfo } from 'node:net';
 import { join } from 'node:path';
 import type { ModelRuntime } from '../../src/device/modelRuntime';
 import type { ModelsConfig } from '../../src/models/languageModel';
-import {
-  createModelRuntime,
-  type ContextOptions,
-  type LlamaContext,
-} from '../../src/native/modelRuntime';
 import type { LanguageModelService } from '../../src/services/languageModels/LanguageModelService';
 import { createLocalServices } from '../server/createLocalServices';
 import { readLocalModels } from '../server/createModelService';
+import { loadModelInChildProcess } from './loadModelInChildProcess';
 import { startHeadlessApp } from './startHeadlessApp';
-
-interface LlamaNode {
-  loadModel(options: ContextOptions & { model: string }): Promise<LlamaContext>;
-}
-
-/** Not in package.json: its GPU builds would add about 275 MB to every `npm ci`. */
-function loadLlamaNode(): LlamaNode {
-  try {
-    return createRequire(__filename)('@fugood/llama.node');
-  } catch (cause) {
-    throw new Error(
-      'Running models in Node requires: npm install --no-save @fugood/llama.node@1.7.15',
-      { cause },
-    );
-  }
-}
 
 /** The stand-in disk is in memory, so llama.cpp opens the file that the app downloaded from. */
 function createNodeModelRuntime(
   directory: string,
   models: ModelsConfig,
 ): ModelRuntime {
-  const { loadModel } = loadLlamaNode();
-  return createModelRuntime(async (path, options) => {
-    const source = Object.values(models).find(
-      model => model && path.includes(model.sha256),
-    );
-    if (!source) {
-      throw new Error(`No file in ${directory} matches path "${path}"`);
-    }
-    const fileName = decodeURIComponent(new URL(source.url).pathname);
-    return loadModel({ ...options, model: join(directory, fileName) });
-  });
+  return {
+    async loadModel(path, pooling) {
+      const source = Object.values(models).find(
+        model => model && path.includes(model.sha256),
+      );
+      if (!source) {
+        throw new Error(`No file in ${directory} matches path "${path}"`);
+      }
+      const fileName = decodeURIComponent(new URL(source.url).pathname);
+      return loadModelInChildProcess(join(directory, fileName), pooling);
+    },
+  };
 }
 
 function installModels(languageModels: LanguageModelService): Promise<void> {

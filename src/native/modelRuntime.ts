@@ -46,10 +46,13 @@ export interface LlamaContext {
   ): Promise<{ context_full: boolean }>;
   stopCompletion(): unknown;
   tokenize(text: string): Promise<{ tokens: ArrayLike<number> }>;
-  embedding(
-    text: string,
-    options: { embd_normalize: number },
-  ): Promise<{ embedding: ArrayLike<number> }>;
+  parallel: {
+    enable(options: { n_parallel: number; n_batch: number }): Promise<unknown>;
+    embedding(
+      text: string,
+      options: { embd_normalize: number },
+    ): Promise<{ promise: Promise<{ embedding: ArrayLike<number> }> }>;
+  };
   release(): Promise<void>;
 }
 
@@ -87,10 +90,11 @@ async function embedText(
     const keptCount = (characters.length * MAX_EMBEDDED_TOKENS) / tokens.length;
     return embedText(context, characters.slice(0, keptCount).join(''));
   }
-  const { embedding } = await context.embedding(text, {
+  // `context.embedding` omits the tokens that a text shares with the start of the previous one.
+  const { promise } = await context.parallel.embedding(text, {
     embd_normalize: EUCLIDEAN_NORM,
   });
-  const vector = Float32Array.from(embedding);
+  const vector = Float32Array.from((await promise).embedding);
   // llama.rn reports a failed evaluation as a zero vector.
   if (!vector.some(Boolean)) {
     throw new Error('The embedding has no nonzero component');
@@ -107,6 +111,12 @@ export function createModelRuntime(
   return {
     async loadModel(path, pooling) {
       const context = await createContext(path, createContextOptions(pooling));
+      if (pooling) {
+        await context.parallel.enable({
+          n_parallel: 1,
+          n_batch: EMBEDDER_CONTEXT_TOKENS,
+        });
+      }
       return {
         generateText: request => generateText(context, request),
         embedText: text => embedText(context, text),
