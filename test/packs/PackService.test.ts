@@ -1,6 +1,7 @@
 import { readBundledContent } from '../../dev/node/readBundledContent';
 import { MAX_CATALOG_BYTES } from '../../src/models/pack';
 import { CATALOG_TIMEOUT_MS } from '../../src/services/packs/catalog';
+import { findGuide } from '../../src/services/packs/findGuide';
 import { buildSamplePack } from '../support/samplePacks';
 import { startServer } from '../support/startServer';
 import { startTestApp } from '../support/startTestApp';
@@ -132,4 +133,51 @@ test('deleting a pack deletes its guides', async () => {
   await library.packs.deletePack('knots');
 
   expect(await library.packs.getGuide('bowline')).toBeNull();
+});
+
+test('installAllPacks installs every shipped pack offline', async () => {
+  const app = await startTestApp({ phoneState: { isAirplaneMode: true } });
+  await app.services.packs.installAllPacks();
+
+  const { packs } = app.services.packs.store.getState();
+  expect(new Set(packs.map(pack => pack.state))).toEqual(
+    new Set(['installed']),
+  );
+});
+
+test('installAllPacks downloads a version newer than the bundled copy', async () => {
+  const library = await startLibrary();
+  library.publishPack(buildSamplePack('2.0.0'));
+  await library.packs.installAllPacks();
+  await library.waitForState('installed');
+
+  expect(await library.getGuideTitle()).toBe('Knot 2.0.0');
+});
+
+test('installAllPacks does not download a file that is bundled', async () => {
+  const library = await startLibrary();
+  library.publishPack(buildSamplePack('1.0.0'));
+  await library.packs.installAllPacks();
+  await library.waitForState('installed');
+
+  expect(library.app.getActivity('Requested')).toEqual([
+    expect.stringContaining('catalog.json'),
+  ]);
+});
+
+test('findGuide reads the bundled copy of a guide that is not installed', async () => {
+  const { app } = await startLibrary();
+
+  expect((await findGuide(app.services, 'bowline')).title).toBe('Knot 1.0.0');
+});
+
+test('findGuide prefers the installed guide to the bundled copy', async () => {
+  const library = await startLibrary();
+  library.publishPack(buildSamplePack('2.0.0'));
+  await library.packs.installPack('knots');
+  await library.waitForState('installed');
+
+  expect((await findGuide(library.app.services, 'bowline')).title).toBe(
+    'Knot 2.0.0',
+  );
 });

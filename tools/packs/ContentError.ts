@@ -4,6 +4,12 @@ export interface SourcePosition {
   line: number;
 }
 
+export interface SectionProblem {
+  /** Character offset in the section's Markdown. */
+  offset: number;
+  message: string;
+}
+
 export class ContentError extends Error {
   constructor({ path, line }: SourcePosition, problem: string) {
     super(`${path}:${line}: ${problem}`);

@@ -33,7 +33,13 @@ function buildStep(
 
 function buildCard(id: CardId, guideFiles: GuideFile[]): EmergencyCard {
   const definition = CARD_DEFINITIONS[id];
-  const { guideId, sectionId, schematic, tool = null } = definition;
+  const {
+    guideId,
+    sectionId,
+    schematic,
+    followUps = [],
+    tool = null,
+  } = definition;
   const file = guideFiles.find(({ guide }) => guide.id === guideId);
   const createError = (requirement: string) =>
     new ContentError(
@@ -62,10 +68,14 @@ function buildCard(id: CardId, guideFiles: GuideFile[]): EmergencyCard {
     openingBlocks: index === 0 ? blocks.slice(0, startIndex) : [],
     closingBlocks: index === stepBlocks.length - 1 ? closingBlocks : [],
   }));
-  if (schematic && !steps.some(step => step.schematic)) {
-    throw createError(
-      `a step matching ${schematic.stepPattern} for its schematic (see ${DEFINITIONS_PATH})`,
-    );
+  for (const { stepPattern } of schematic
+    ? [schematic, ...followUps]
+    : followUps) {
+    if (!stepBlocks.some(block => stepPattern.test(getBlockText(block)))) {
+      throw createError(
+        `a step matching ${stepPattern}; restore the wording or update ${DEFINITIONS_PATH}`,
+      );
+    }
   }
   return {
     id,

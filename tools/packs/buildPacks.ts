@@ -1,6 +1,11 @@
 import { createHash } from 'node:crypto';
+import { z } from 'zod';
 import type { Guide } from '../../src/models/guide';
-import { catalogSchema, PACK_FORMAT_VERSION } from '../../src/models/pack';
+import {
+  catalogSchema,
+  MAX_CATALOG_BYTES,
+  PACK_FORMAT_VERSION,
+} from '../../src/models/pack';
 import type { PackSource } from './readContent';
 
 /** Catalog order, most urgent first. Other topics follow by title. */
@@ -54,12 +59,21 @@ function buildPack({ id, manifest, guideFiles }: PackSource) {
 
 export function buildPacks(sources: PackSource[]) {
   const packs = [...sources].sort(comparePacks).map(buildPack);
-  const catalog = catalogSchema.parse({
+  const catalog = catalogSchema.safeParse({
     formatVersion: PACK_FORMAT_VERSION,
     packs: packs.map(pack => pack.entry),
   });
+  if (!catalog.success) {
+    throw new Error(
+      `The catalog exceeds a limit:\n${z.prettifyError(catalog.error)}`,
+    );
+  }
+  const catalogJson = JSON.stringify(catalog.data);
+  if (Buffer.byteLength(catalogJson) > MAX_CATALOG_BYTES) {
+    throw new Error(`The catalog exceeds ${MAX_CATALOG_BYTES} bytes`);
+  }
   return {
-    catalogJson: JSON.stringify(catalog),
+    catalogJson,
     packFiles: Object.fromEntries(
       packs.map(pack => [pack.entry.file, pack.text]),
     ),

@@ -7,7 +7,7 @@ export interface CardDefinition {
   tool?: CardTool;
   /** Shown on every step that matches. The build fails if none does. */
   schematic?: { name: SchematicName; stepPattern: RegExp };
-  /** Offered on every step that matches. */
+  /** Offered on every step that matches. The build fails if none does. */
   followUps?: { cardIds: CardId[]; stepPattern: RegExp }[];
 }
 

@@ -1,4 +1,4 @@
-import { basename } from 'node:path';
+import { parse as parsePath } from 'node:path';
 import { z, type ZodType } from 'zod';
 import {
   guideSchema,
@@ -15,7 +15,8 @@ const frontMatterSchema = guideSchema
 const HEADING_PATTERN = /^## +(.+?) *\{#([^}]*)\}$/;
 const ANNOTATION_PATTERN = /^<!-- *(search|ages):(.*)-->$/;
 
-export interface SectionSource {
+interface SectionSource {
+  heading: string;
   /** One-based. */
   headingLine: number;
   /** The lines after the heading. Annotations are blank, so line numbers are preserved. */
@@ -103,6 +104,7 @@ function parseSections(path: string, lines: string[], bodyStart: number) {
     }
     sections.push(section);
     sectionSources.set(section.id, {
+      heading: section.heading,
       headingLine: position.line,
       markdown: sectionLines
         .slice(1)
@@ -120,6 +122,7 @@ export function parseGuide(
 ): GuideFile {
   const lines = text
     .normalize()
+    .replaceAll('\u00a0', ' ')
     .split(/\r\n?|\n/)
     .map(line => line.trimEnd());
   const frontMatterEnd = lines.indexOf('---', 1);
@@ -139,7 +142,7 @@ export function parseGuide(
     lines,
     frontMatterEnd + 1,
   );
-  const guide = { ...frontMatter, id: basename(path, '.md'), packId, sections };
+  const guide = { ...frontMatter, id: parsePath(path).name, packId, sections };
   return {
     path,
     sectionSources,

@@ -1,4 +1,4 @@
-import { isNode, LineCounter, parseDocument } from 'yaml';
+import { isNode, LineCounter, parseDocument, visit } from 'yaml';
 import type { ZodType } from 'zod';
 import { ContentError, type SourcePosition } from './ContentError';
 
@@ -22,16 +22,26 @@ export function parseYaml<Value>(
       syntaxError.message,
     );
   }
+  visit(document, {
+    Alias(_key, alias) {
+      throw new ContentError(
+        getPosition(alias.range?.[0]),
+        'a value that starts with "*" must be quoted',
+      );
+    },
+  });
   const result = schema.safeParse(document.toJS() ?? {});
   if (result.success) {
     return result.data;
   }
-  const { path = [], message } = result.error.issues[0] ?? {};
+  const [issue] = result.error.issues;
+  const unknownKeys = issue?.code === 'unrecognized_keys' ? issue.keys : [];
+  const path = [...(issue?.path ?? []), ...unknownKeys.slice(0, 1)];
   const node = document.getIn(path, true);
   throw isNode(node)
     ? new ContentError(
         getPosition(node.range?.[0]),
-        [path.join('.'), message].filter(Boolean).join(': '),
+        [path.join('.'), issue?.message].filter(Boolean).join(': '),
       )
     : new ContentError(start, `${path.join('.')} is missing`);
 }

@@ -2,6 +2,7 @@ import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import type { z } from 'zod';
 import { packManifestSchema } from '../../src/models/pack';
+import { slugSchema } from '../../src/models/schemas';
 import { ContentError } from './ContentError';
 import { parseGuide, type GuideFile } from './parseGuide';
 import { parseYaml } from './parseYaml';
@@ -22,6 +23,18 @@ function readPack(directory: string, id: string): PackSource {
   if (!existsSync(manifestPosition.path)) {
     throw new ContentError(manifestPosition, 'file is missing');
   }
+  if (!slugSchema.safeParse(id).success) {
+    throw new ContentError(
+      manifestPosition,
+      `directory name "${id}" must be up to 64 lowercase letters, digits and hyphens`,
+    );
+  }
+  const guideNames = readdirSync(directory).filter(name =>
+    /^[^.].*\.md$/i.test(name),
+  );
+  if (guideNames.length === 0) {
+    throw new ContentError(manifestPosition, 'the pack has no .md guide files');
+  }
   return {
     id,
     manifest: parseYaml(
@@ -29,8 +42,7 @@ function readPack(directory: string, id: string): PackSource {
       packManifestSchema.strict(),
       manifestPosition,
     ),
-    guideFiles: readdirSync(directory)
-      .filter(name => name.endsWith('.md'))
+    guideFiles: guideNames
       .sort()
       .map(name => join(directory, name))
       .map(path => parseGuide(path, readText(path), id)),
@@ -38,9 +50,15 @@ function readPack(directory: string, id: string): PackSource {
 }
 
 export function readContent(contentDirectory: string): PackSource[] {
-  return readdirSync(contentDirectory, { withFileTypes: true })
-    .filter(entry => entry.isDirectory())
+  const sources = readdirSync(contentDirectory, { withFileTypes: true })
+    .filter(entry => entry.isDirectory() && !entry.name.startsWith('.'))
     .map(entry => entry.name)
     .sort()
     .map(id => readPack(join(contentDirectory, id), id));
+  if (sources.length === 0) {
+    throw new Error(
+      `${contentDirectory} has no pack directories; expected <pack-id>/pack.yaml`,
+    );
+  }
+  return sources;
 }
