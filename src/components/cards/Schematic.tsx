@@ -20,10 +20,16 @@ import {
   PressurePoint,
 } from './schematicParts';
 
-const WINDOW_HEIGHT_FRACTION = 0.23;
+/** The window height that the header, the step's text and the controls need. */
+const RESERVED_HEIGHT = 520;
+const MIN_HEIGHT = 140;
+const MAX_HEIGHT = 240;
+const SINGLE_FIGURE_VIEW_BOX = '-110 0 220 200';
 
 interface Drawing {
   shapes: ReactNode;
+  viewBox?: string;
+  maxHeight?: number;
   /** Headings over the viewer's left and right halves. */
   sideLabels?: [string, string];
 }
@@ -33,8 +39,8 @@ const DRAWINGS: Record<SchematicName, Drawing> = {
     shapes: (
       <>
         <Figure ageGroup="adult" />
-        <Hand pose="flat" transform="translate(0 136) rotate(14) scale(1 -1)" />
-        <Hand pose="flat" transform="translate(0 135) rotate(-14)" />
+        <Hand pose="flat" transform="translate(2 137) rotate(4) scale(1 -1)" />
+        <Hand pose="flat" transform="translate(-1 134) rotate(-3)" />
         <PressurePoint y={135} />
       </>
     ),
@@ -67,13 +73,15 @@ const DRAWINGS: Record<SchematicName, Drawing> = {
     shapes: (
       <>
         <Figure ageGroup="adult" />
-        <LeaderLine path="M-100 2V109H-40M100 2V160H52" />
+        <LeaderLine path="M-88 2V109H-40M88 2V160H52" />
         <Pad transform="translate(-27 109)" />
         <Pad transform="translate(41 160) rotate(6)" />
       </>
     ),
   },
   padsFrontBack: {
+    viewBox: '-184 0 368 200',
+    maxHeight: 170,
     sideLabels: [t('cards.schematics.chest'), t('cards.schematics.back')],
     shapes: (
       <>
@@ -92,7 +100,12 @@ const DRAWINGS: Record<SchematicName, Drawing> = {
 
 export function Schematic({ name }: { name: SchematicName }) {
   const { height } = useWindowDimensions();
-  const { shapes, sideLabels } = DRAWINGS[name];
+  const {
+    shapes,
+    sideLabels,
+    viewBox = SINGLE_FIGURE_VIEW_BOX,
+    maxHeight = MAX_HEIGHT,
+  } = DRAWINGS[name];
   const caption = t(`cards.schematics.${name}`);
   return (
     <Card accessible role="img" aria-label={caption} style={styles.card}>
@@ -113,9 +126,12 @@ export function Schematic({ name }: { name: SchematicName }) {
       )}
       <Svg
         width="100%"
-        height={height * WINDOW_HEIGHT_FRACTION}
-        viewBox="-184 0 368 200"
-        preserveAspectRatio="xMidYMax meet"
+        height={Math.min(
+          maxHeight,
+          Math.max(MIN_HEIGHT, height - RESERVED_HEIGHT),
+        )}
+        viewBox={viewBox}
+        preserveAspectRatio="xMidYMin meet"
       >
         {shapes}
       </Svg>

@@ -42,7 +42,7 @@ export function ReadAloudButton({
   const action = t(isOn ? 'readAloud.stop' : 'readAloud.start');
   return (
     <IconButton
-      icon={isOn ? 'stop' : 'volume-up'}
+      icon={isOn ? 'volume-off' : 'volume-up'}
       variant={isOn ? 'primary' : 'surface'}
       label={subject ? t('common.actionOn', { action, subject }) : action}
       onPress={() => setIsOn(!isOn)}

@@ -12,14 +12,14 @@ export const cards = {
     anaphylaxis: 'Anaphylaxis',
     stroke: 'Stroke',
     overdose: 'Overdose',
-    aed: 'AED, age 8 up',
+    aed: 'AED, 8 or older',
     aedChild: 'AED, under 8',
     chokingAdultUnresponsive: 'Choking CPR',
     chokingInfantUnresponsive: 'Choking baby CPR',
     injector: 'EpiPen',
     naloxone: 'Naloxone spray',
     recovery: 'Recovery position',
-    recoveryInfant: 'Baby recovery hold',
+    recoveryInfant: 'Baby recovery',
     tourniquet: 'Tourniquet',
   },
   summaries: {
@@ -95,7 +95,8 @@ export const cards = {
     handsInfant:
       'Both thumbs just below the nipple line, hands around the chest',
     pads: 'Facing them: one pad under their right collarbone, one below their left armpit',
-    padsFrontBack: 'If the pads would touch: one on the chest, one on the back',
+    padsFrontBack:
+      'One on the chest and one on the back, if the pads would touch',
     theirRight: 'Their RIGHT',
     theirLeft: 'Their LEFT',
     chest: 'Chest',

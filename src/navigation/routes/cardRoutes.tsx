@@ -24,6 +24,8 @@ export const cardRoutes = (
       component={CardScreen}
       options={({ route }) => ({
         title: t(`cards.titles.${route.params.cardId}`),
+        // A centered title collides with the call button on a narrow screen.
+        headerTitleAlign: 'left',
         headerRight: renderCallButton,
       })}
     />
