@@ -1,0 +1,61 @@
+import { parseMeteoAlarmFeed } from '../formats/meteoAlarm';
+import { createAlertSource } from './AlertSource';
+
+const FEED_SLUGS: Record<string, string> = {
+  AT: 'austria',
+  BA: 'bosnia-herzegovina',
+  BE: 'belgium',
+  BG: 'bulgaria',
+  CH: 'switzerland',
+  CY: 'cyprus',
+  CZ: 'czechia',
+  DE: 'germany',
+  DK: 'denmark',
+  EE: 'estonia',
+  ES: 'spain',
+  FI: 'finland',
+  FR: 'france',
+  GB: 'united-kingdom',
+  GR: 'greece',
+  HR: 'croatia',
+  HU: 'hungary',
+  IE: 'ireland',
+  IL: 'israel',
+  IS: 'iceland',
+  IT: 'italy',
+  LT: 'lithuania',
+  LU: 'luxembourg',
+  LV: 'latvia',
+  MD: 'moldova',
+  ME: 'montenegro',
+  MK: 'republic-of-north-macedonia',
+  MT: 'malta',
+  NL: 'netherlands',
+  NO: 'norway',
+  PL: 'poland',
+  PT: 'portugal',
+  RO: 'romania',
+  RS: 'serbia',
+  SE: 'sweden',
+  SI: 'slovenia',
+  SK: 'slovakia',
+  UA: 'ukraine',
+  // Territories with a code of their own, which their country's feed covers.
+  AX: 'finland',
+  EA: 'spain',
+  IC: 'spain',
+};
+
+export const meteoAlarmSource = createAlertSource({
+  provider: {
+    code: 'meteoalarm',
+    name: 'MeteoAlarm',
+    countries: Object.keys(FEED_SLUGS),
+    host: 'feeds.meteoalarm.org',
+    disclosure: 'country',
+  },
+  listUrls: ({ countryCode }) => [
+    `https://feeds.meteoalarm.org/api/v1/warnings/feeds-${FEED_SLUGS[countryCode ?? '']}`,
+  ],
+  fetchUrl: (url, context) => context.fetchDocument(url, parseMeteoAlarmFeed),
+});
