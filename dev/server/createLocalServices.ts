@@ -1,5 +1,6 @@
 import express, { type Express } from 'express';
 import { createModelService } from './createModelService';
+import { createAlertFeeds } from './alerts/createAlertFeeds';
 import { createOverpassService } from './maps/createOverpassService';
 import { createTileService } from './maps/createTileService';
 
@@ -14,6 +15,7 @@ export function createLocalServices(): Express {
   );
   app.use('/tiles.holdfast.test', createTileService());
   app.use('/overpass.holdfast.test', createOverpassService());
+  app.use(createAlertFeeds());
   app.use((_request, response) => response.sendStatus(404));
   return app;
 }

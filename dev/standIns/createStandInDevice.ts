@@ -2,6 +2,7 @@ import type { Device } from '../../src/device';
 import { systemClock, type Clock } from '../../src/device/clock';
 import type { BuildConfig } from '../../src/models/buildConfig';
 import { createCompass } from './compass';
+import { createBackgroundFetch } from './backgroundFetch';
 import { cryptography } from './cryptography';
 import { createDatabaseDriver, createFileSystem, type Disk } from './disk';
 import { createForegroundService } from './foregroundService';
@@ -50,6 +51,7 @@ export function createStandInDevice(options: StandInOptions): Device {
   const fileSystem = createFileSystem(phone, disk);
   return {
     config: { ...DEV_CONFIG, models: options.models },
+    backgroundFetch: createBackgroundFetch(phone, clock),
     bundledContent,
     clock,
     compass: createCompass(phone),

@@ -34,6 +34,8 @@ export interface PhoneState {
   languageTags: string[];
   permissions: Record<PermissionName, PermissionStatus>;
   isForeground: boolean;
+  /** Increase it to run a background fetch. */
+  backgroundFetchCount: number;
   isKeepAwake: boolean;
   hapticCount: number;
   hasOfflineVoice: boolean;
@@ -73,6 +75,7 @@ export function createSimulatedPhone(
       microphone: 'denied',
     },
     isForeground: true,
+    backgroundFetchCount: 0,
     isKeepAwake: false,
     hapticCount: 0,
     hasOfflineVoice: true,

@@ -1,4 +1,5 @@
 import { ActivityPanel } from './panels/ActivityPanel';
+import { AlertPanel } from './panels/AlertPanel';
 import { LocationPanel } from './panels/LocationPanel';
 import { NetworkPanel } from './panels/NetworkPanel';
 import { NotificationPanel } from './panels/NotificationPanel';
@@ -23,6 +24,7 @@ export function Workbench() {
         <PhonesPanel />
         <NetworkPanel />
         <LocationPanel />
+        <AlertPanel />
         <PermissionPanel />
         <SystemPanel />
         <VoicePanel />

@@ -1,4 +1,5 @@
 import type { BuildConfig } from '../models/buildConfig';
+import type { BackgroundFetch } from './backgroundFetch';
 import type { BundledContent } from './bundledContent';
 import type { Clock } from './clock';
 import type { Compass } from './compass';
@@ -20,6 +21,7 @@ import type { System } from './system';
 /** Everything the app needs from its host. The entry point injects it. */
 export interface Device {
   config: BuildConfig;
+  backgroundFetch: BackgroundFetch;
   bundledContent: BundledContent;
   clock: Clock;
   compass: Compass;

@@ -1,5 +1,6 @@
 import { format } from 'date-fns/format';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
+import { isSameDay } from 'date-fns/isSameDay';
 import { parseISO } from 'date-fns/parseISO';
 import { t } from '.';
 
@@ -27,4 +28,14 @@ export function formatRelativeTime(time: number, now: number): string {
         addSuffix: true,
         roundingMethod: 'floor',
       });
+}
+
+/** In the phone's time zone. */
+export function formatDateTime(time: number): string {
+  return format(time, 'EEE d MMM yyyy, HH:mm');
+}
+
+/** Includes the date unless `time` is on the same day as `now`. */
+export function formatClockTime(time: number, now: number): string {
+  return format(time, isSameDay(time, now) ? 'HH:mm' : 'd MMM, HH:mm');
 }

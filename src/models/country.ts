@@ -13,3 +13,10 @@ export function getCountryName(countryCode: string): string {
 export function listCountryCodes(): string[] {
   return borders.features.flatMap(region => region.properties.iso1A2 ?? []);
 }
+
+/** The ISO codes and common abbreviations, such as GB, GBR and UK. */
+export function listCountryAliases(countryCode: string): string[] {
+  const { iso1A3 = countryCode, aliases = [] } =
+    feature(countryCode)?.properties ?? {};
+  return [countryCode, iso1A3, ...aliases];
+}

@@ -2,10 +2,12 @@ import Tts from '@iternio/react-native-tts';
 import Voice from '@react-native-voice/voice';
 import { initLlama } from 'llama.rn';
 import { NativeModules } from 'react-native';
+import BackgroundFetch from 'react-native-background-fetch';
 import QuickCrypto from 'react-native-quick-crypto';
 import type { Device } from '../device';
 import { systemClock } from '../device/clock';
 import { compass } from './compass';
+import { createBackgroundFetch } from './backgroundFetch';
 import { createCryptography } from './cryptography';
 import { databaseDriver } from './database';
 import { fileSystem } from './fileSystem';
@@ -26,6 +28,7 @@ export function createPhoneDevice(
 ): Device {
   return {
     ...buildOutput,
+    backgroundFetch: createBackgroundFetch(BackgroundFetch),
     clock: systemClock,
     compass,
     cryptography: createCryptography(QuickCrypto),

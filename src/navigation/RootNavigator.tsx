@@ -10,6 +10,7 @@ import { useIsStorageOpen } from '../stores/appStore';
 import { useSetting } from '../stores/settingsStore';
 import { useTheme, type Theme } from '../theme';
 import { HEADER_OPTIONS } from './headerOptions';
+import { alertRoutes } from './routes/alertRoutes';
 import { cardRoutes } from './routes/cardRoutes';
 import { guideRoutes } from './routes/guideRoutes';
 import { Stack } from './Stack';
@@ -64,6 +65,7 @@ export function RootNavigator() {
             options={ROOT_SCREEN_OPTIONS}
           />
         )}
+        {alertRoutes}
         {cardRoutes}
         {guideRoutes}
       </Stack.Navigator>

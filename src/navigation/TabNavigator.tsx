@@ -4,6 +4,7 @@ import {
 } from '@react-navigation/bottom-tabs';
 import { ConnectivityBadge } from '../components/home/ConnectivityBadge';
 import { t } from '../i18n';
+import { AlertsScreen } from '../screens/alerts/AlertsScreen';
 import { AssistantScreen } from '../screens/assistant/AssistantScreen';
 import { LibraryScreen } from '../screens/guides/LibraryScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
@@ -43,6 +44,11 @@ export function TabNavigator() {
       <Tab.Screen
         name="Guides"
         component={LibraryScreen}
+        layout={renderStorageLayout}
+      />
+      <Tab.Screen
+        name="Alerts"
+        component={AlertsScreen}
         layout={renderStorageLayout}
       />
       <Tab.Screen name="Settings" component={SettingsScreen} />

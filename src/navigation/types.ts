@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { AlertRouteParams } from './routes/alertRoutes';
 import type { CardRouteParams } from './routes/cardRoutes';
 import type { GuideRouteParams } from './routes/guideRoutes';
 
@@ -7,10 +8,12 @@ export type TabParams = {
   Home: undefined;
   Assistant: undefined;
   Guides: undefined;
+  Alerts: undefined;
   Settings: undefined;
 };
 
-export type StackParams = CardRouteParams &
+export type StackParams = AlertRouteParams &
+  CardRouteParams &
   GuideRouteParams & {
     Onboarding: undefined;
     Tabs: NavigatorScreenParams<TabParams>;

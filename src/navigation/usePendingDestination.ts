@@ -11,6 +11,8 @@ import type { StackParams } from './types';
 
 function getNavigationAction(destination: Destination): NavigationAction {
   switch (destination.kind) {
+    case 'alert':
+      return StackActions.push('AlertDetail', { alertKey: destination.id });
     default:
       return StackActions.popTo('Tabs', { screen: 'Home' });
   }

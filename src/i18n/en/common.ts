@@ -40,6 +40,7 @@ export const common = {
     home: 'Home',
     assistant: 'Assistant',
     guides: 'Guides',
+    alerts: 'Alerts',
     settings: 'Settings',
   },
 };

@@ -1,3 +1,4 @@
+import { alerts } from './alerts';
 import { assistant } from './assistant';
 import { cards } from './cards';
 import { common } from './common';
@@ -14,6 +15,7 @@ import { settings } from './settings';
 import { storage } from './storage';
 
 export const english = {
+  alerts,
   assistant,
   cards,
   common,

@@ -1,6 +1,8 @@
+import { AlertsFigure } from '../../components/alerts/AlertsFigure';
 import { EmergencyCardGrid } from '../../components/cards/EmergencyCardGrid';
 import { ActionCard, ActionGrid } from '../../components/common/ActionCard';
 import { EmergencyCallButton } from '../../components/common/EmergencyCallButton';
+import { FigureCard } from '../../components/common/FigureCard';
 import { PermissionNotice } from '../../components/common/PermissionNotice';
 import { StorageFailureNotice } from '../../components/common/RequireStorage';
 import { Screen } from '../../components/common/Screen';
@@ -13,6 +15,9 @@ export function HomeScreen() {
     <Screen>
       <EmergencyCallButton />
       <StorageFailureNotice />
+      <FigureCard>
+        <AlertsFigure />
+      </FigureCard>
       <ActionGrid>
         <ActionCard
           tone="info"

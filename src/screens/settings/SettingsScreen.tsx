@@ -1,3 +1,4 @@
+import { RegionOverrideRow } from '../../components/alerts/RegionOverrideRow';
 import { ListGroup } from '../../components/common/ListGroup';
 import { StorageFailureNotice } from '../../components/common/RequireStorage';
 import { Screen } from '../../components/common/Screen';
@@ -17,6 +18,11 @@ export function SettingsScreen() {
       {isStorageOpen && (
         <ListGroup title={t('settings.appearance')}>
           <ThemePicker />
+        </ListGroup>
+      )}
+      {isStorageOpen && (
+        <ListGroup title={t('alerts.title')}>
+          <RegionOverrideRow />
         </ListGroup>
       )}
       <ListGroup title={t('settings.permissions')}>

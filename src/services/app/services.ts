@@ -1,4 +1,5 @@
 import type { Storage } from '../../storage/openStorage';
+import { AlertService } from '../alerts/AlertService';
 import { AssistantService } from '../assistant/AssistantService';
 import { DownloadService } from '../downloads/DownloadService';
 import { LanguageModelService } from '../languageModels/LanguageModelService';
@@ -20,6 +21,7 @@ export interface Services extends CoreServices {
   regions: RegionService;
   tiles: TileService;
   resources: ResourceService;
+  alerts: AlertService;
 }
 
 /** The constructor argument of a service: the named subset of the others. */
@@ -36,6 +38,7 @@ export function createServices(core: CoreServices, storage: Storage): Services {
   const regions = new RegionService(base);
   const tiles = new TileService({ ...base, regions });
   const resources = new ResourceService({ ...base, regions });
+  const alerts = new AlertService({ ...base, regions });
   return {
     ...base,
     downloads,
@@ -46,5 +49,6 @@ export function createServices(core: CoreServices, storage: Storage): Services {
     regions,
     tiles,
     resources,
+    alerts,
   };
 }

@@ -16,7 +16,7 @@ import {
 } from '../../models/resource';
 import { buildPointTree } from './buildPointTree';
 import { clusterResources } from './clusterResources';
-import { normalizeName } from './normalizeName';
+import { normalizeName } from '../../utils/normalizeName';
 
 interface CategoryIndex {
   category: ResourceCategory;

@@ -3,7 +3,7 @@ import { around } from 'geokdbush';
 import { getDistanceMeters } from '../../models/geometry';
 import type { Resource } from '../../models/resource';
 import { buildPointTree } from './buildPointTree';
-import { normalizeName } from './normalizeName';
+import { normalizeName } from '../../utils/normalizeName';
 
 const MERGE_RADIUS_METERS = {
   hospital: { named: 300, unnamed: 75 },
