@@ -17,6 +17,9 @@ export interface TileOverlay {
   revision: number;
 }
 
+/** `preview` also fetches the tiles that are not stored, without storing them. */
+export type TileSourceName = 'stored' | 'preview';
+
 export interface TileSource {
   /** Resolves to a data URI, or to null for a missing tile. Never rejects. */
   loadTileUri(tile: Tile, signal: AbortSignal): Promise<string | null>;

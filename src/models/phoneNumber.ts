@@ -13,6 +13,8 @@ const MAX_AREA_PREFIX_DIGIT_COUNT = 8;
 
 const LIST_SEPARATOR = /[;,|\r\n]| (?:or|and|o|y|ou|oder) | (?=\(?\+)/i;
 const FAX_NUMBER = /\bfax[.: ]*[(+]*\d[\d ()./-]+/gi;
+// In "410 555 0100, 01" the suffix is an alternative ending, not a short code.
+const ALTERNATIVE_ENDINGS = /(\d[\d ()-]{6,})(?:, ?\d{1,4}(?= ?(?:[,;]|$)))+/g;
 const LEADING_LABEL = /^(?:tel|phone|mobile)[.: ]*/i;
 const TRAILING_NOTE = /(?:(?:ext\.?|extension|x) ?\d+|\((?!fax)[a-z ]+\))$/i;
 const SHORT_CODE = /^\d(?: ?\d){1,5}$/;
@@ -86,6 +88,7 @@ export function parsePhoneNumbers(freeText = ''): PhoneNumber[] {
     .replace(/[\u2010-\u2015\u2212]/g, '-')
     .replace(/[ \t]+/g, ' ')
     .replace(FAX_NUMBER, ';')
+    .replace(ALTERNATIVE_ENDINGS, '$1')
     .split(LIST_SEPARATOR)
     .flatMap(part => splitAtAmbiguousSeparator(part.trim()))
     .map(cleanNumber)

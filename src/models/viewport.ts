@@ -4,9 +4,13 @@ import type { Coordinates } from './location';
 import { mercator, TILE_SIZE } from './tile';
 
 export const MAX_VIEW_ZOOM = 19;
+/** Pins this far outside the view are mounted, so that a pan does not reveal a gap. */
+export const PIN_MARGIN_PIXELS = 96;
 /** World points are Web Mercator pixels at this zoom, about 4 cm each. */
 const WORLD_ZOOM = 22;
 export const WORLD_SIZE = TILE_SIZE * 2 ** WORLD_ZOOM;
+// Keeps included positions clear of the edges of the view.
+const INCLUDED_FRACTION = 0.8;
 
 export interface Point {
   x: number;
@@ -18,7 +22,7 @@ export interface Size {
   height: number;
 }
 
-/** Pixels from the top left corner of the map view. */
+/** Pixels from the center of the map view, so that resizing the view keeps the area. */
 export interface ScreenRectangle {
   left: number;
   top: number;
@@ -67,16 +71,11 @@ export function getCoordinatesAtOffset(
 }
 
 export function getRectangleBounds(
-  viewport: Viewport,
+  camera: Camera,
   { left, top, right, bottom }: ScreenRectangle,
 ): BoundingBox {
-  const getCorner = (x: number, y: number) =>
-    getCoordinatesAtOffset(viewport, {
-      x: x - viewport.width / 2,
-      y: y - viewport.height / 2,
-    });
-  const southWest = getCorner(left, bottom);
-  const northEast = getCorner(right, top);
+  const southWest = getCoordinatesAtOffset(camera, { x: left, y: bottom });
+  const northEast = getCoordinatesAtOffset(camera, { x: right, y: top });
   return [southWest.lon, southWest.lat, northEast.lon, northEast.lat];
 }
 
@@ -84,10 +83,29 @@ export function getViewportBounds(
   viewport: Viewport,
   marginPixels = 0,
 ): BoundingBox {
+  const right = viewport.width / 2 + marginPixels;
+  const bottom = viewport.height / 2 + marginPixels;
   return getRectangleBounds(viewport, {
-    left: -marginPixels,
-    top: -marginPixels,
-    right: viewport.width + marginPixels,
-    bottom: viewport.height + marginPixels,
+    left: -right,
+    top: -bottom,
+    right,
+    bottom,
   });
+}
+
+/** The highest whole zoom, up to the current one, that shows `position` without moving the center. */
+export function getZoomToInclude(
+  viewport: Viewport,
+  position: Coordinates,
+): number {
+  const center = convertToWorldPoint(viewport.center);
+  const { x, y } = convertToWorldPoint(position);
+  const scale = Math.min(
+    viewport.width / 2 / Math.abs(x - center.x),
+    viewport.height / 2 / Math.abs(y - center.y),
+  );
+  return Math.min(
+    viewport.zoom,
+    Math.floor(WORLD_ZOOM + Math.log2(scale * INCLUDED_FRACTION)),
+  );
 }

@@ -9,7 +9,9 @@ export const map = {
   sos: 'SOS',
   osmAttribution: '© OpenStreetMap contributors',
   emptyTitle: 'No map saved yet',
-  outsideRegions: 'This area is not saved on your phone.',
-  saveArea: 'Save this area',
+  outsideRegions: 'This area is not saved. Download it.',
+  saveRegion: 'Save a region',
+  locationOff: 'Location is off. Turn on in Settings.',
+  noTileSource: 'This version has places but no street map.',
   regionStatus: '{{name}}: {{status}}',
 };

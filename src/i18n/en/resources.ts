@@ -50,6 +50,8 @@ export const resources = {
   seeAll: 'See all',
   noneSaved:
     'Save your area to find hospitals, shelters and water without signal.',
+  outsideRegions:
+    'You are outside your saved regions, so there may be nearer help.',
   noneFound: 'No places are saved for your regions yet.',
   needsLocation:
     'Your position is not known yet. You can still browse the saved places.',
@@ -61,9 +63,9 @@ export const resources = {
     'Your position is not known, so distances are from the centre of the map.',
   fromOldFix: 'Measured from where you were {{time}}.',
   lastUpdated: 'Last updated {{time}}',
-  distance: 'Distance',
+  sheetOpened: 'Details of {{name}} are below the map.',
+  distance: 'Distance in a straight line',
   distanceAndBearing: '{{distance}} {{direction}} ({{degrees}}°)',
-  straightLine: 'In a straight line; bearing from true north',
   hours: 'Hours',
   alwaysOpen: 'Open 24 hours',
   notListed: 'Not listed',

@@ -1,6 +1,6 @@
 import { range } from 'es-toolkit';
 import QuickLRU from 'quick-lru';
-import type { TileSource } from '../../device/mapView';
+import type { TileSource, TileSourceName } from '../../device/mapView';
 import {
   coversTile,
   getRegionRanges,
@@ -21,9 +21,6 @@ const SPOT_CHECK_TILE_COUNT = 16;
 const VERIFY_BATCH_SIZE = 64;
 // QuickLRU holds up to twice this many entries.
 const URI_CACHE_SIZE = 96;
-
-/** `preview` also fetches the tiles that are not stored, without storing them. */
-export type TileSourceName = 'stored' | 'preview';
 
 /** Reads tiles for display, and marks a ready region as damaged when one of its tiles is bad. */
 export class TileService {
