@@ -2,6 +2,7 @@ import iconFontUrl from '@react-native-vector-icons/material-icons/fonts/Materia
 import { createRoot } from 'react-dom/client';
 import { App } from '../../App';
 import bundledContentJson from '../../dist/bundledContent.json?raw';
+import { TileMapView } from '../../src/components/map/tileView/TileMapView';
 import { Application } from '../../src/services/app/Application';
 import { createStandInDevice } from '../standIns/createStandInDevice';
 import { connectToRadioMedium, connectToWorkbench } from './connectToWorkbench';
@@ -20,6 +21,7 @@ const application = new Application(
     disk,
     models: await modelsResponse.json(),
     modelRuntime: createWasmModelRuntime(disk),
+    MapView: TileMapView,
     servicesUrl: `${location.origin}/services`,
     bundledContent: JSON.parse(bundledContentJson),
   }),

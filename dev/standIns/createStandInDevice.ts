@@ -33,6 +33,8 @@ export interface StandInOptions extends Pick<Device, 'bundledContent'> {
   disk: Disk;
   servicesUrl: string;
   clock?: Clock;
+  /** Omitted where nothing renders, as in Node. */
+  MapView?: Device['MapView'];
   models?: BuildConfig['models'];
   modelRuntime?: Device['modelRuntime'];
   /** Phones that share a medium can reach each other. */
@@ -61,6 +63,7 @@ export function createStandInDevice(options: StandInOptions): Device {
     foregroundService: createForegroundService(phone),
     geolocation: createGeolocation(phone, clock),
     keystore: createKeystore(phone),
+    MapView: options.MapView ?? (() => null),
     modelRuntime: options.modelRuntime ?? {
       loadModel: () =>
         Promise.reject(new Error('options.modelRuntime is not set')),

@@ -9,6 +9,7 @@ import type { FileSystem } from './fileSystem';
 import type { ForegroundService } from './foregroundService';
 import type { Geolocation } from './geolocation';
 import type { Keystore } from './keystore';
+import type { MapView } from './mapView';
 import type { ModelRuntime } from './modelRuntime';
 import type { Network } from './network';
 import type { Notifications } from './notifications';
@@ -31,6 +32,7 @@ export interface Device {
   foregroundService: ForegroundService;
   geolocation: Geolocation;
   keystore: Keystore;
+  MapView: MapView;
   modelRuntime: ModelRuntime;
   network: Network;
   notifications: Notifications;

@@ -4,6 +4,7 @@ import { initLlama } from 'llama.rn';
 import { NativeModules } from 'react-native';
 import BackgroundFetch from 'react-native-background-fetch';
 import QuickCrypto from 'react-native-quick-crypto';
+import { TileMapView } from '../components/map/tileView/TileMapView';
 import type { Device } from '../device';
 import { systemClock } from '../device/clock';
 import { compass } from './compass';
@@ -14,6 +15,7 @@ import { fileSystem } from './fileSystem';
 import { foregroundService } from './foregroundService';
 import { geolocation } from './geolocation';
 import { keystore } from './keystore';
+import { NativeMapView } from './NativeMapView';
 import { createModelRuntime } from './modelRuntime';
 import { network } from './network';
 import { notifications } from './notifications';
@@ -37,6 +39,11 @@ export function createPhoneDevice(
     foregroundService,
     geolocation,
     keystore,
+    // On Android, react-native-maps is Google Maps, which crashes without a key.
+    MapView:
+      system.platform === 'ios' || buildOutput.config.googleMapsApiKey
+        ? NativeMapView
+        : TileMapView,
     modelRuntime: createModelRuntime((path, options) =>
       initLlama({ ...options, model: fileSystem.getAbsolutePath(path) }),
     ),

@@ -13,6 +13,7 @@ import { HEADER_OPTIONS } from './headerOptions';
 import { alertRoutes } from './routes/alertRoutes';
 import { cardRoutes } from './routes/cardRoutes';
 import { guideRoutes } from './routes/guideRoutes';
+import { mapRoutes } from './routes/mapRoutes';
 import { Stack } from './Stack';
 import { TabNavigator } from './TabNavigator';
 import type { StackParams } from './types';
@@ -68,6 +69,7 @@ export function RootNavigator() {
         {alertRoutes}
         {cardRoutes}
         {guideRoutes}
+        {mapRoutes}
       </Stack.Navigator>
     </NavigationContainer>
   );

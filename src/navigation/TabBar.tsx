@@ -12,6 +12,7 @@ export const TABS: Record<keyof TabParams, { label: string; icon: IconName }> =
     Home: { label: t('common.tabs.home'), icon: 'home' },
     Assistant: { label: t('common.tabs.assistant'), icon: 'forum' },
     Guides: { label: t('common.tabs.guides'), icon: 'menu-book' },
+    Map: { label: t('common.tabs.map'), icon: 'map' },
     Alerts: { label: t('common.tabs.alerts'), icon: 'notifications' },
     Settings: { label: t('common.tabs.settings'), icon: 'settings' },
   };

@@ -8,6 +8,7 @@ import { AlertsScreen } from '../screens/alerts/AlertsScreen';
 import { AssistantScreen } from '../screens/assistant/AssistantScreen';
 import { LibraryScreen } from '../screens/guides/LibraryScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
+import { MapScreen } from '../screens/map/MapScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { HEADER_OPTIONS } from './headerOptions';
 import { renderStorageLayout } from './layouts';
@@ -44,6 +45,11 @@ export function TabNavigator() {
       <Tab.Screen
         name="Guides"
         component={LibraryScreen}
+        layout={renderStorageLayout}
+      />
+      <Tab.Screen
+        name="Map"
+        component={MapScreen}
         layout={renderStorageLayout}
       />
       <Tab.Screen

@@ -3,18 +3,21 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { AlertRouteParams } from './routes/alertRoutes';
 import type { CardRouteParams } from './routes/cardRoutes';
 import type { GuideRouteParams } from './routes/guideRoutes';
+import type { MapRouteParams, MapTabParams } from './routes/mapRoutes';
 
 export type TabParams = {
   Home: undefined;
   Assistant: undefined;
   Guides: undefined;
+  Map: MapTabParams | undefined;
   Alerts: undefined;
   Settings: undefined;
 };
 
 export type StackParams = AlertRouteParams &
   CardRouteParams &
-  GuideRouteParams & {
+  GuideRouteParams &
+  MapRouteParams & {
     Onboarding: undefined;
     Tabs: NavigatorScreenParams<TabParams>;
   };

@@ -40,6 +40,7 @@ export const common = {
     home: 'Home',
     assistant: 'Assistant',
     guides: 'Guides',
+    map: 'Map',
     alerts: 'Alerts',
     settings: 'Settings',
   },

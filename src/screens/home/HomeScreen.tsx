@@ -6,6 +6,7 @@ import { FigureCard } from '../../components/common/FigureCard';
 import { PermissionNotice } from '../../components/common/PermissionNotice';
 import { StorageFailureNotice } from '../../components/common/RequireStorage';
 import { Screen } from '../../components/common/Screen';
+import { NearestResourcesCard } from '../../components/map/NearestResourcesCard';
 import { t } from '../../i18n';
 import { useOpenTab } from '../../navigation/useAppNavigation';
 
@@ -35,6 +36,7 @@ export function HomeScreen() {
         />
       </ActionGrid>
       <EmergencyCardGrid />
+      <NearestResourcesCard />
       <PermissionNotice name="location" />
     </Screen>
   );
