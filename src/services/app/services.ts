@@ -7,6 +7,7 @@ import { RegionService } from '../maps/RegionService';
 import { TileService } from '../maps/TileService';
 import { PackService } from '../packs/PackService';
 import { ResourceService } from '../resources/ResourceService';
+import { RetrievalService } from '../retrieval/RetrievalService';
 import { VoiceService } from '../voice/VoiceService';
 import type { CoreServices } from './coreServices';
 
@@ -16,6 +17,7 @@ export interface Services extends CoreServices {
   downloads: DownloadService;
   packs: PackService;
   languageModels: LanguageModelService;
+  retrieval: RetrievalService;
   assistant: AssistantService;
   voice: VoiceService;
   regions: RegionService;
@@ -33,6 +35,7 @@ export function createServices(core: CoreServices, storage: Storage): Services {
   const downloads = new DownloadService(base);
   const packs = new PackService({ ...base, downloads });
   const languageModels = new LanguageModelService({ ...base, downloads });
+  const retrieval = new RetrievalService({ ...base, packs, languageModels });
   const assistant = new AssistantService({ ...base, packs });
   const voice = new VoiceService(base);
   const regions = new RegionService(base);
@@ -44,6 +47,7 @@ export function createServices(core: CoreServices, storage: Storage): Services {
     downloads,
     packs,
     languageModels,
+    retrieval,
     assistant,
     voice,
     regions,

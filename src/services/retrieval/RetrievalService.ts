@@ -1,0 +1,125 @@
+import { Mutex } from 'async-mutex';
+import { compact } from 'es-toolkit';
+import type { CancelTimer } from '../../device/clock';
+import type {
+  GuideSearchResult,
+  RetrievalOptions,
+  RetrievalResult,
+} from '../../models/retrieval';
+import type { Dependencies } from '../app/services';
+import { ChunkEmbedder } from './ChunkEmbedder';
+import { loadIndex } from './loadIndex';
+import { readChunk } from './readChunk';
+import { resolveQuestion } from './resolveQuestion';
+import { searchGuides } from './searchGuides';
+import type { SearchIndex } from './SearchIndex';
+import { selectAnswer } from './selectAnswer';
+
+/** Keeps indexing clear of the launch, and lets "Install all" finish first. */
+export const INDEXING_DELAY_MS = 2000;
+
+export class RetrievalService {
+  private readonly embedder: ChunkEmbedder;
+  private readonly indexMutex = new Mutex();
+  private loadedIndex: { libraryKey: string; index: SearchIndex } | null = null;
+  private cancelIndexingTimer: CancelTimer | null = null;
+
+  constructor(
+    private readonly dependencies: Dependencies<
+      | 'device'
+      | 'scope'
+      | 'system'
+      | 'settings'
+      | 'storage'
+      | 'packs'
+      | 'languageModels'
+    >,
+  ) {
+    this.embedder = new ChunkEmbedder(dependencies, () =>
+      this.scheduleIndexing(),
+    );
+  }
+
+  async retrieveGuidance(
+    question: string,
+    options: RetrievalOptions = {},
+  ): Promise<RetrievalResult> {
+    const { packs } = this.dependencies;
+    await packs.initialLoad;
+    const packIds = packs.store.getState().installedPacks.map(({ id }) => id);
+    if (packIds.length === 0) {
+      return { kind: 'noPacks' };
+    }
+    const index = await this.getIndex();
+    const { query, text } = resolveQuestion(index, question, options);
+    const scoreEmbedding = await this.embedder.createScorer(text);
+    const selection = selectAnswer(index, query, packIds, scoreEmbedding);
+    if (selection.kind === 'noGuidance') {
+      return selection;
+    }
+    const [chunks, runnerUpGuides] = await Promise.all([
+      Promise.all(
+        selection.chunks.map(({ guide, section }) =>
+          readChunk(packs, guide.id, section.id),
+        ),
+      ),
+      Promise.all(selection.runnerUpGuideIds.map(id => packs.getGuide(id))),
+    ]);
+    const [bestChunk, ...otherChunks] = chunks;
+    if (!bestChunk) {
+      return { kind: 'noGuidance', relatedPackIds: [] };
+    }
+    return {
+      kind: 'found',
+      chunks: [bestChunk, ...compact(otherChunks)],
+      runnerUpGuides: compact(runnerUpGuides),
+      otherAgeGroups: selection.otherAgeGroups,
+      resolvedQuestion: text,
+    };
+  }
+
+  /** Treats the last word of `text` as a prefix. Includes guides that are not installed. */
+  async searchGuides(text: string): Promise<GuideSearchResult[]> {
+    return searchGuides(await this.getIndex(), text);
+  }
+
+  /** Loads the term index and computes missing embeddings. Runs by itself after every change. */
+  async updateIndexes(): Promise<void> {
+    await this.getIndex();
+    await this.embedder.updateEmbeddings();
+  }
+
+  private scheduleIndexing(): void {
+    const { scope, system, packs } = this.dependencies;
+    this.cancelIndexingTimer?.();
+    if (
+      system.store.getState().isForeground &&
+      packs.store.getState().installedPacks.length > 0
+    ) {
+      this.cancelIndexingTimer = scope.setTimer(
+        () => scope.runTask(() => this.updateIndexes()),
+        INDEXING_DELAY_MS,
+      );
+    }
+  }
+
+  private getIndex(): Promise<SearchIndex> {
+    const { packs } = this.dependencies;
+    return this.indexMutex.runExclusive(async () => {
+      await packs.initialLoad;
+      const { installedPacks, packs: listedPacks } = packs.store.getState();
+      const libraryKey = listedPacks
+        .map(
+          pack =>
+            (installedPacks.find(({ id }) => id === pack.id)?.entry ?? pack)
+              .sha256,
+        )
+        .join();
+      if (this.loadedIndex?.libraryKey !== libraryKey) {
+        const index = await loadIndex(this.dependencies);
+        this.loadedIndex = { libraryKey, index };
+      }
+      return this.loadedIndex.index;
+    });
+  }
+}

@@ -1,0 +1,54 @@
+/** Wordings that ask for one of the standard sections, by section id. The first match that a guide has wins. */
+export const SECTION_INTENTS: [sectionId: string, pattern: RegExp][] = [
+  [
+    'no-help',
+    /\b(?:(?:no|without(?: a)?|cannot (?:get|reach|call)(?: to)?(?: an?| the)?|far from(?: a)?) (?:doctor|hospital|ambulance|help|medical)|(?:help|ambulance) (?:cannot|(?:is )?not) (?:come|coming|available))\b/,
+  ],
+  [
+    'get-help',
+    /\b(?:when|should|need|does|do i)\b.*\b(?:(?:see|call|seek|go to|get|need|require|take \w+ to)s? (?:an? |the |for )?(?:doctor|hospital|ambulance|er|911|999|emergency|medical|professional|stitches))\b|\bwhen to worry\b/,
+  ],
+  [
+    'never',
+    /^(?:what|which|things?)\b(?: \w+){0,4} (?:not (?:to )?do|not be done|never|avoid(?:ed)?|mistakes)\b|\bwhat not to\b|\bque no (?:debo )?hacer\b/,
+  ],
+  [
+    'recognise',
+    /\b(?<!(?:has|have|having|shows?|showing|with|no) (?:\w+ ){0,2})(?:signs?|symptoms?|sintomas?)\b|\b(?:recogni[sz]e|identify|(?:tell|know|determine|check|assess) (?:if|whether)|difference between|saber si)\b|^what does .* (?:look|feel) like/,
+  ],
+  [
+    'before',
+    /\b(?:prepar\w+|prep|get ready|before (?:an?|the)|antes de)\b|^how (?:\w+ ){1,2}prevent\b/,
+  ],
+  [
+    'after',
+    /\b(?:do|safe|safety|home|clean(?:ing)? ?up) after\b|\b(?:is over|has passed|hacer despues)\b|^after (?:an?|the) \w+$/,
+  ],
+];
+
+/** Sections that give background. A description of an emergency should not land on one. */
+export const BACKGROUND_SECTION_IDS = [
+  ...SECTION_INTENTS.map(([sectionId]) => sectionId),
+  'uk',
+];
+
+/** Asks for the steps as a whole, whatever else the question says. */
+export const ACTION_REQUEST_PATTERN =
+  /\b(?:what (?:\w+ ){1,4}do|what to do|what now|what (?:steps|actions?)|be done|first aid|treat\w*|help|que hago|que hacer)\b/;
+
+export const QUESTION_PATTERN =
+  /\b(?:how|when|where|which|why|what|should|can (?:i|you|we)|is it|do i|como|cuant[oa]s?|cuando|donde|puedo)\b|^(?:can|is|are|does|do|will)\b/;
+
+/** Asks for a fact about the world, or gives a command to a general assistant. */
+export const TRIVIA_PATTERNS = [
+  /^(?:who|whos)\b(?! (?:do|should|can|to|qualif|pays|is (?:most |more )?(?:at|eligible)))/,
+  /\b(?:when|where|what|why|how|which)(?: \w+){0,3} (?:did|was|were) (?:the|it|they)\b|^(?:when|where|why|how|what) (?:did|was|were)\b/,
+  /\b(?:what year|in the world|of all time|ever recorded|(?:1[5-9]|20)\d\d(?! ?m[gl])|come from|stand for|made (?:of|from)|named|located|meaning of|definition|define|the word|in (?:spanish|french|german|italian|latin)|how do you say|facts?)\b/,
+  /\bhow many (?:people|\w+ (?:are there|are in|does an?|do \w+ have|occur|happen))\b/,
+  /\b(?:how|where|why) (?:do|does|are|is) (?:\w+ ){1,3}(?:form(?:ed)?|made|measured|created|live|occur|reproduce|produced)\b|^what do(?:es)? (?!i |we |you )(?:\w+ ){1,2}eat\b/,
+  /^(?:please |can you |could you )?(?:play|book|order|set|schedule|add|remind|cancel|rename|draw|write|convert|recommend)\b/,
+];
+
+/** Opens a question that continues the previous one. */
+export const CONTINUATION_PATTERN =
+  /^(?:and|but|or|also|then|what about|how about|what if|same|for|y|pero)\b/;

@@ -1,0 +1,205 @@
+/**
+ * One line a concept: `replacement: variant, variant`. Guides and questions are rewritten alike.
+ * The longest variant wins. Inflections and filler words need not be listed.
+ */
+export const SYNONYMS = `
+not: no, cannot, cant, wont, dont, doesnt, didnt, isnt, arent, wasnt, hasnt, havent, couldnt, wouldnt, aint, without, unable to, lack of
+apnea: not breathing, stop breathing, quit breathing, not longer breathing, no longer breathing, no breathing, isnt breathing, aint breathing, doesnt breathe, wont breathe, nonbreathing, non breathing, not seem to breathing, not appear to breathing, not think breathing, dont think breathing, cannot feel breathing, cannot see breathing, cannot hear breathing, breathing stopped, not moving or breathing, not taking breaths, no sign of breathing, no sign of life, respiratory arrest, agonal, no pulse, not pulse, cannot find pulse, cannot feel pulse, without pulse, pulseless, no heartbeat, heart stopped, heart not beating, lifeless
+unconscious apnea: not responding or breathing, not breathing or responding, not conscious or breathing, not awake or breathing, not waking or breathing
+dyspnea: cannot breathe, can not breathe, unable to breathe, trouble breathing, difficulty breathing, difficulty in breathing, breathing difficulty, breathing problem, struggling to breathe, struggling for breath, hard to breathe, hardly breathe, barely breathe, short of breath, shortness of breath, out of breath, breathless, cannot catch breath, cannot get air, fighting for breath, hard time breathing, laboured breathing
+unconscious: unresponsive, non responsive, nonresponsive, not responsive, not responding, no response, stop responding, not conscious, lost consciousness, lose consciousness, loss of consciousness, not wake, cannot wake, not waking, out cold, comatose, not come round, not coming round, not get up or respond
+conscious: responsive, awake
+faint: pass out, black out, syncope, keel over, swoon
+dizzy: lightheaded, light headed, woozy, giddy
+cpr: cardiopulmonary resuscitation, resuscitate, resuscitation, c p r, see pr
+cpr compression: chest compression, push on chest, pump chest, heart massage
+cpr rescuebreath: mouth to mouth, rescue breath, kiss of life, artificial respiration, artificial ventilation, mouth to nose
+cardiacarrest: cardiac arrest
+aed: defibrillator, defib, defibrillation, automated external defibrillator, aeds
+heartattack: heart attack, myocardial infarction, cardiac event
+heatstroke heat: heat stroke, sunstroke, sun stroke, heatstroke
+heatwave heat: heat wave, heatwave
+panic: panic attack, panicked, panicking, anxiety attack, freak out
+anxiety: anxious, nervous
+scared: afraid, frightened, terrified, fear, petrified
+seizure: convulsion, convulse, seize, fitting, convulsive
+epilepsy: epileptic
+diabetes: diabetic
+hypoglycemia sugar: low blood sugar, hypoglycaemia, hypoglycemia, hypoglycemic, hypoglycaemic, hypo, low sugar, low glucose, low blood glucose, blood sugar low, sugar low
+high sugar: hyperglycemia, hyperglycaemia
+sugar diabetes: blood sugar, blood glucose
+asthma: asthmatic
+allergy: allergic, allergen
+anaphylaxis: anaphylactic, anaphylactic shock
+epipen: epi pen, epinephrine, adrenaline, auto injector, autoinjector
+naloxone: narcan, nar can
+opioid: opiate, narcotic
+overdose: od, oded, over dose
+bleed: bled, haemorrhage, hemorrhage, blood loss, lose blood, loss of blood, bloody
+nosebleed nose bleed: nosebleed, nose bleed, bloody nose, bleeding nose, bleeding from nose, epistaxis
+tourniquet: turniket, tornaquet, turn a kit
+vomit: throw up, threw up, thrown up, puke, barf, spew, emesis, retch
+nausea: nauseous, nauseated, queasy
+diarrhea: diarrhoea, loose motion, loose stool
+stomach: tummy, belly, abdomen, abdominal, gut
+poo: poop, faeces, feces, stool, excrement
+urine: pee, urinate, wee
+pain: hurt, ache, painful, sore, agony
+injury: injure
+swell: swollen, puffy, puff up, inflamed, inflammation
+break: broke, broken, snapped, busted
+breakdown: broke down, broken down, break down
+fracture break bone: fracture
+bite: bit by, bitten, bit, nipped
+little: little bit
+sting: stung
+snake bite: snakebite
+burn: burnt, scald, scorch
+sunburn: sun burn, sunburnt
+frostbite: frost bite, frostbitten, frost bitten, frostnip
+hypothermia: hypothermic
+freeze: froze, frozen
+fall: fell, fallen, tumble
+swallow: ingest, ingestion, gulp
+eat: ate, eaten, consume
+drink: drank
+drink safe: drinkable, potable
+inhale: breathe in, inhalation
+poison: toxic, toxin, toxicity
+venom: venomous, envenomation
+foodpoisoning: food poisoning, foodborne illness
+carbonmonoxide: carbon monoxide, co, monoxide, c o
+tooth: teeth, dental
+tooth pain: toothache
+foot: feet
+spine: spinal, backbone, vertebra
+cut: laceration, lacerate, gash, slice, slash
+graze: scrape, abrasion
+bandage: dressing, gauze, band aid, bandaid
+stuck: lodged, embedded, wedged
+trap: pinned, entrapment
+shake: shook, tremble, shaky
+confused: disoriented, disorientated, delirious, incoherent, not making sense
+sleepy: drowsy, lethargic, groggy
+electric: electrical, electricity
+electric shock: electrocute, electrocution, zapped
+outlet: socket
+powerline: power line, power cable, overhead line, electric line, powerline
+outage power: power outage, power cut, blackout, power failure, power out, power went out, power goes out, power gone, power off, power went off, no power, without power, no electricity, without electricity, lost power, lose power, power loss, electricity out, electricity went out, lights out, lights went out, outage, powercut
+fridge: refrigerator, refrigerate, refrigeration
+purify: disinfect, sterilise, sterilize, purification, sanitise, sanitize
+seawater water: sea water, salt water, ocean water, saltwater, seawater
+rain water: rainwater
+flood water: floodwater
+earthquake: quake, earth quake, seismic
+tsunami: sunami, tidal wave
+tornado: twister, tornadoes
+volcano: volcanic, volcanoes
+hurricane: typhoon, cyclone
+landslide: mudslide, land slide, mud slide, landslip, rockslide, rock slide
+wildfire fire: wildfire, wild fire, forest fire, bushfire, bush fire, brush fire, grass fire
+campfire fire: campfire, camp fire, bonfire
+ablaze fire: on fire, in flames, catch fire, caught fire, caught on fire, catch on fire, ablaze, alight
+fire: flame, blaze
+lightning: lightening
+thunder storm: thunderstorm
+snow storm: snowstorm
+strike: struck
+sink: sank, sunk
+mould: mold, mouldy, moldy, mildew
+tyre: tire, tires
+grey: gray
+labour: labor
+licence: license
+sulphur: sulfur
+smell: odour, odor, stink, smelt
+torch: flashlight
+petrol: gasoline
+nappy: diaper
+cot: crib, bassinet
+car: vehicle, automobile, truck, van, suv
+highway: motorway, freeway, interstate
+motorcycle: motorbike, motorcyclist
+crash: collision, collide, wreck
+jumpstart: jump start, jump starter
+jumpstart cable: jumper cable, jump lead, booster cable
+chainsaw: chain saw
+shutoff: shut off, turn off, switch off, shut down
+extinguish: put out, douse
+house: household
+apartment: condo
+woods: forest, wilderness, backcountry, jungle, woodland, in wild
+sea: ocean
+stream: creek, brook
+rubble: wreckage
+fema: fee ma
+tenant: renter
+document: paperwork, papers
+id: ids, identification
+medicine: medication, meds
+pill: tablet, capsule
+dose: dosage
+painkiller: pain killer, pain reliever, pain relief, analgesic, pain medicine, pain medication, pain meds
+paracetamol: acetaminophen, tylenol, panadol, calpol
+ibuprofen: advil, motrin, nurofen, brufen
+naproxen: aleve, naproxen sodium
+diphenhydramine: benadryl
+cetirizine: zyrtec
+loratadine: claritin, clarityn
+antihistamine: anti histamine
+hayfever: hay fever
+fever: feverish, febrile, pyrexia, high temperature, burning up, running temperature
+temperature: temp
+suicide: suicidal, kill myself, kill himself, kill herself, kill themselves, end life, end all, take own life, want to die, wanna die, not want to live, not want to alive, unalive, kms
+selfharm: self harm, harm myself, harm herself, harm himself
+hotdog: hot dog
+gobag kit: go bag, grab bag, bug out bag, bugout bag
+firstaid: first aid, first aider, first responder
+casualty: victim, patient
+treat: treatment, cure, heal, relieve, soothe
+sign: symptom, recognise, recognize, identify, indicate, indicator, indication, tell if, know if, tell whether, know whether, tell when, know when, warning sign, diagnose, distinguish, differentiate, tell difference, detect, determine if, assess if, check if
+avoid: what not to, mistake
+doctor: hospital, medical help, medical attention, medical care, medical advice, medical assistance, professional help, emergency room, urgent care, gp, emergency services, 911, 999, 112, physician
+nohelp: no doctor, no hospital, no ambulance, no help, cannot get to hospital, cannot get to doctor, cannot get help, cannot reach doctor, help cannot come, help not coming, help hours away, far from help, without doctor, help delayed, help not available, ambulance cannot come, without medical help
+prepare: preparation, preparedness, prep, get ready
+prevent: prevention
+survive: survival
+evacuate: evac
+severe: severely
+baby: infant, newborn, new born, neonate
+child: children, kid, toddler, son, daughter, boy, girl, paediatric, pediatric, preschooler, grandson, granddaughter, childs, kiddo
+adult: grown up, grown man, grown woman, man, woman, men, women, husband, wife, dad, father, mum, mom, mother, grandma, grandpa, grandmother, grandfather, grandad, granny, nan, uncle, aunt, teenager, teen, guy, lady, boyfriend, girlfriend
+friend: buddy, mate, partner, coworker, co worker, colleague, neighbour, neighbor, roommate, brother, sister, cousin, companion, stranger, bystander
+elderly: senior, older person, old person, older adult
+`;
+
+/** Same format. A variant keeps its own term and also gains the broader one. */
+export const BROADER_TERMS = `
+snake: rattlesnake, rattler, copperhead, cottonmouth, adder, viper, cobra, mamba, krait, taipan, serpent
+spider: black widow, recluse, tarantula, redback
+insect: bee, wasp, hornet, yellow jacket, yellowjacket, ant, mosquito, horsefly, midge, flea, bedbug, chigger, centipede, bumblebee, gnat
+animal: raccoon, fox, skunk, squirrel, monkey, coyote, rat, rodent, possum, wolf
+dog: puppy, pitbull, pit bull, rottweiler, labrador
+cat: kitten
+pet: hamster, parrot, guinea pig, ferret
+livestock: cattle, cow, sheep, goat, pig, herd, poultry, hen, donkey, alpaca, llama, pony
+opioid: heroin, fentanyl, fent, oxycodone, oxy, oxycontin, percocet, morphine, methadone, tramadol, codeine, vicodin, hydrocodone, dilaudid
+chemical: acid, alkali, lye, solvent, caustic, corrosive, ammonia, paint thinner, turpentine, acetone
+cleaner: detergent, dishwasher tablet, dishwasher pod, tide pod, laundry pod, washing liquid, windex, lysol, drano, fabric softener
+pesticide: insecticide, herbicide, weedkiller, weed killer, fungicide, roundup, organophosphate
+nut: peanut, cashew, walnut, almond, pistachio, hazelnut
+shellfish: shrimp, prawn, crab, lobster
+alcohol: vodka, whisky, whiskey, beer, wine, liquor, booze, tequila, drunk
+food: meat, egg, cheese, yogurt, yoghurt, leftovers, mayonnaise, mayo, groceries, beef, pork, sausage, sandwich, bread
+bone: femur, tibia, collarbone, clavicle, pelvis, pelvic, rib
+arm: forearm, elbow
+leg: thigh, shin, calf
+finger: thumb, fingertip, pinky, knuckle
+hand: palm
+eye: eyeball, eyelid, cornea
+nose: nostril, nasal
+head: skull, forehead, scalp
+tooth: molar, incisor
+bath: bathtub, tub
+knife: blade, machete, razor, axe, hatchet
+`;

@@ -1,0 +1,76 @@
+export interface TriageRule {
+  /** Space-separated concepts; the question must hold one from each entry. */
+  conditions: string[];
+  /** `guide-id` or `guide-id#section-id`. Only these guides may answer. */
+  targets: string[];
+}
+
+const CPR_GUIDES = ['cpr-adult', 'cpr-child', 'cpr-infant'];
+const COLLAPSED = 'apnea unconscious';
+
+/**
+ * Breathing and consciousness outrank every other word: "cut his hand and is not breathing"
+ * needs CPR. A cause counts only when it changes the first steps. The first match wins.
+ */
+export const TRIAGE_RULES: TriageRule[] = [
+  {
+    conditions: ['choke', 'unconscious limp floppy collapse faint'],
+    targets: ['choking-adult#unresponsive', 'choking-infant#unresponsive'],
+  },
+  {
+    conditions: ['apnea', 'choke'],
+    targets: ['choking-adult', 'choking-infant'],
+  },
+  {
+    conditions: [COLLAPSED, 'lightning'],
+    targets: ['lightning#struck'],
+  },
+  {
+    conditions: [COLLAPSED, 'electric powerline wire outlet'],
+    targets: ['electric-shock'],
+  },
+  {
+    conditions: [
+      COLLAPSED,
+      'drown pool lake river pond sea bath swim underwater',
+    ],
+    targets: ['drowning'],
+  },
+  {
+    conditions: ['apnea', 'water', 'pull under fall face'],
+    targets: ['drowning'],
+  },
+  {
+    conditions: [COLLAPSED, 'opioid naloxone overdose'],
+    targets: ['opioid-overdose'],
+  },
+  {
+    conditions: ['apnea', 'birth born deliver'],
+    targets: ['emergency-childbirth#not-breathing'],
+  },
+  {
+    conditions: [COLLAPSED, 'carbonmonoxide generator'],
+    targets: ['carbon-monoxide'],
+  },
+  {
+    conditions: [COLLAPSED, 'silo manure slurry'],
+    targets: ['grain-bins#gas'],
+  },
+  {
+    conditions: [COLLAPSED, 'hypothermia'],
+    targets: ['hypothermia#unresponsive'],
+  },
+  { conditions: ['apnea', 'aed'], targets: ['aed', ...CPR_GUIDES] },
+  { conditions: ['apnea'], targets: CPR_GUIDES },
+  { conditions: ['unconscious collapse', 'gasp'], targets: CPR_GUIDES },
+  { conditions: ['unconscious', 'dyspnea'], targets: CPR_GUIDES },
+  {
+    conditions: ['unconscious', 'diabetes hypoglycemia insulin'],
+    targets: ['low-blood-sugar#unresponsive'],
+  },
+  {
+    conditions: ['unconscious', 'breathe', 'spine neck fall crash head'],
+    targets: ['recovery-position#spine'],
+  },
+  { conditions: ['unconscious', 'breathe'], targets: ['recovery-position'] },
+];

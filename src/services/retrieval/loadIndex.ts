@@ -1,0 +1,96 @@
+import { sortBy, uniqBy } from 'es-toolkit';
+import { z } from 'zod';
+import { APP_VERSION } from '../../models/appVersion';
+import type { CatalogEntry } from '../../models/pack';
+import { readPackGuides } from '../../storage/queries/chunks';
+import { readDocument, writeDocument } from '../../storage/queries/documents';
+import { convertToBytes, convertToString } from '../../utils/bytes';
+import type { Dependencies } from '../app/services';
+import { parseCatalog } from '../packs/catalog';
+import type { IndexableGuide } from './analyzeGuide';
+import { buildIndex } from './buildIndex';
+import { INDEXING_LISTS } from './lexicon';
+import { SearchIndex, type IndexData } from './SearchIndex';
+
+const DOCUMENT_KEY = 'searchIndex';
+
+// `data` is trusted once the fingerprint matches; validating it would cost as much as building it.
+const storedIndexSchema = z.object({
+  fingerprint: z.string(),
+  data: z.custom<IndexData>(),
+});
+
+type IndexDependencies = Dependencies<'device' | 'scope' | 'storage' | 'packs'>;
+
+/** One version of every known pack: the installed one, else the app's copy, else the catalog's. */
+function listIndexedEntries({ device, packs }: IndexDependencies) {
+  const { installedPacks, packs: listedPacks } = packs.store.getState();
+  const entries: CatalogEntry[] = [
+    ...installedPacks.map(pack => pack.entry),
+    ...parseCatalog(device.bundledContent.catalogJson),
+    ...listedPacks,
+  ];
+  return sortBy(
+    uniqBy(entries, entry => entry.id),
+    ['id'],
+  );
+}
+
+async function readIndexableGuides(
+  { device, storage }: IndexDependencies,
+  entry: CatalogEntry,
+): Promise<IndexableGuide[]> {
+  const installedGuides = await readPackGuides(storage.database.orm, entry.id);
+  if (installedGuides.length > 0) {
+    return installedGuides;
+  }
+  const bundledJson = device.bundledContent.packFiles[entry.file];
+  if (bundledJson) {
+    return JSON.parse(bundledJson).guides;
+  }
+  return entry.guides.map(({ id, title }) => ({
+    id,
+    title,
+    packId: entry.id,
+    medical: false,
+    searchTerms: [],
+    sections: [{ id: 'steps', heading: title, body: '', searchTerms: [] }],
+  }));
+}
+
+function computeFingerprint(
+  { device }: IndexDependencies,
+  entries: CatalogEntry[],
+): string {
+  const inputs = [
+    APP_VERSION,
+    ...INDEXING_LISTS,
+    ...entries.map(entry => entry.sha256),
+  ];
+  return convertToString(
+    device.cryptography.computeSha256(convertToBytes(inputs.join('\n'))),
+    'hex',
+  );
+}
+
+/** Reads the stored index, or builds and stores it when the packs or the app have changed. */
+export async function loadIndex(
+  dependencies: IndexDependencies,
+): Promise<SearchIndex> {
+  const { device, scope, storage } = dependencies;
+  const { orm } = storage.database;
+  const entries = listIndexedEntries(dependencies);
+  const fingerprint = computeFingerprint(dependencies, entries);
+  const stored = await readDocument(orm, DOCUMENT_KEY, storedIndexSchema);
+  if (stored?.fingerprint === fingerprint) {
+    return new SearchIndex(stored.data);
+  }
+  const guides: IndexableGuide[] = [];
+  for (const entry of entries) {
+    guides.push(...(await readIndexableGuides(dependencies, entry)));
+  }
+  const data = await buildIndex(guides, () => device.clock.yieldThread());
+  // Not awaited, so that a full disk cannot withhold an answer.
+  scope.runTask(() => writeDocument(orm, DOCUMENT_KEY, { fingerprint, data }));
+  return new SearchIndex(data);
+}

@@ -1,0 +1,123 @@
+import { uniq } from 'es-toolkit';
+import { AGE_GROUPS, type AgeGroup } from '../../models/guide';
+import type { IndexedGuide } from './analyzeGuide';
+import type { Query } from './analyzeQuestion';
+import { estimateConfidence } from './estimateConfidence';
+import {
+  isForAge,
+  rankChunks,
+  type EmbeddingScorer,
+  type RankedChunk,
+} from './rankChunks';
+import type { SearchIndex } from './SearchIndex';
+
+const CHUNK_COUNT = 5;
+const RUNNER_UP_COUNT = 3;
+const MIN_CONFIDENCE = 0.5;
+/** Someone who may not be breathing is answered on far less evidence. */
+const MIN_TRIAGE_CONFIDENCE = 0.05;
+/** Shares of the best score. */
+const MIN_SUBSTITUTE_SHARE = 0.8;
+const MIN_RUNNER_UP_SHARE = 0.55;
+/** Their medical guides describe a hazard, not treatment, so they hold for animals too. */
+const HAZARD_PACK_IDS = ['disasters', 'preparation', 'mechanical'];
+
+export type Selection =
+  | { kind: 'noGuidance'; relatedPackIds: string[] }
+  | {
+      kind: 'found';
+      chunks: RankedChunk[];
+      runnerUpGuideIds: string[];
+      otherAgeGroups: AgeGroup[];
+    };
+
+export function isAnsweredBy(
+  index: SearchIndex,
+  query: Query,
+  guide: IndexedGuide,
+): boolean {
+  const isHumanTreatment =
+    guide.medical && !HAZARD_PACK_IDS.includes(guide.packId);
+  if (query.isAboutAnimal && isHumanTreatment) {
+    return false;
+  }
+  return (
+    estimateConfidence(index, query, guide) >=
+    (query.triageTargets.length > 0 ? MIN_TRIAGE_CONFIDENCE : MIN_CONFIDENCE)
+  );
+}
+
+/** The ages, other than the assumed one, whose answer is a different chunk. */
+function findOtherAgeGroups(
+  index: SearchIndex,
+  query: Query,
+  best: RankedChunk,
+): AgeGroup[] {
+  const dependsOnAge =
+    best.guide.ages ?? best.guide.sections.some(section => section.ages);
+  if (query.age?.isCertain || !dependsOnAge) {
+    return [];
+  }
+  return AGE_GROUPS.filter(group => {
+    const ageQuery = { ...query, age: { group, isCertain: true } };
+    const [other] = rankChunks(index, ageQuery);
+    return (
+      other &&
+      other.section !== best.section &&
+      (other.guide === best.guide || !isForAge(best, group)) &&
+      (other.guide === best.guide || other.guide.ages) &&
+      isAnsweredBy(index, ageQuery, other.guide)
+    );
+  });
+}
+
+function findRunnerUpGuideIds(chunks: RankedChunk[], best: RankedChunk) {
+  const closeChunks = chunks.filter(
+    ({ guide, score }) =>
+      guide !== best.guide && score >= MIN_RUNNER_UP_SHARE * best.score,
+  );
+  return uniq(closeChunks.map(({ guide }) => guide.id)).slice(
+    0,
+    RUNNER_UP_COUNT,
+  );
+}
+
+/**
+ * The index also holds the packs that are not installed, so that their questions are refused.
+ * Terms alone decide whether to answer: `scoreEmbedding` only reorders guides that qualify.
+ */
+export function selectAnswer(
+  index: SearchIndex,
+  query: Query,
+  installedPackIds: string[],
+  scoreEmbedding?: EmbeddingScorer,
+): Selection {
+  const isInstalled = (guide: IndexedGuide) =>
+    installedPackIds.includes(guide.packId);
+  const termChunks = rankChunks(index, query);
+  const minScore = MIN_SUBSTITUTE_SHARE * (termChunks[0]?.score ?? 0);
+  const closeGuides = uniq(
+    termChunks
+      .filter(({ score }) => score >= minScore)
+      .map(({ guide }) => guide),
+  );
+  const answeringGuides = closeGuides.filter(guide =>
+    isAnsweredBy(index, query, guide),
+  );
+  const chunks = (
+    scoreEmbedding ? rankChunks(index, query, scoreEmbedding) : termChunks
+  ).filter(({ guide }) => isInstalled(guide));
+  const best = chunks.find(({ guide }) => answeringGuides.includes(guide));
+  if (!best) {
+    return {
+      kind: 'noGuidance',
+      relatedPackIds: uniq(answeringGuides.map(guide => guide.packId)),
+    };
+  }
+  return {
+    kind: 'found',
+    chunks: chunks.slice(chunks.indexOf(best)).slice(0, CHUNK_COUNT),
+    runnerUpGuideIds: findRunnerUpGuideIds(chunks, best),
+    otherAgeGroups: findOtherAgeGroups(index, query, best),
+  };
+}
