@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { parseOverpassResponse } from '../../src/services/resources/parseOverpassResponse';
+import { runToCompletion } from '../../tools/feed/overpass';
 
 const SOURCE = { regionId: 'region', updatedAt: 1 };
 const METERS_PER_DEGREE = 111_195;
@@ -15,8 +16,12 @@ function createElement(type, id, tags, metersNorth = 0) {
   };
 }
 
+function parseText(text) {
+  return runToCompletion(parseOverpassResponse(text, SOURCE));
+}
+
 function parseElements(...elements) {
-  return parseOverpassResponse(JSON.stringify({ elements }), SOURCE);
+  return parseText(JSON.stringify({ elements }));
 }
 
 function parseTags(tags) {
@@ -82,6 +87,7 @@ test.each([
   { amenity: 'shelter', shelter_type: 'public_transport' },
   { amenity: 'drinking_water', drinking_water: 'no' },
   { amenity: 'fuel', access: 'private' },
+  { amenity: 'water_point', drinking_water: 'No ' },
   { natural: 'spring' },
   { ...HOSPITAL, name: 'Old Infirmary (historical)' },
 ])('%j is not a resource', tags => {
@@ -190,7 +196,7 @@ describe('failed responses', () => {
       /no coordinates/,
     ],
   ])('%s throws with the cause', (text, expectedMessage) => {
-    expect(() => parseOverpassResponse(text, SOURCE)).toThrow(expectedMessage);
+    expect(() => parseText(text)).toThrow(expectedMessage);
   });
 
   test('arbitrary tag values still give a named resource', () => {

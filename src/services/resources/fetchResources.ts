@@ -4,6 +4,7 @@ import type { Resource } from '../../models/resource';
 import { convertToString } from '../../utils/bytes';
 import type { Dependencies } from '../app/services';
 import type { NetworkError } from '../network/NetworkError';
+import { runIncrementally } from './incrementalTask';
 import { TAG_RULES } from './osmTags';
 import { OverpassError } from './OverpassError';
 import {
@@ -52,8 +53,9 @@ export async function fetchResources(
       `Overpass returned HTTP ${status}`,
     );
   }
-  return parseOverpassResponse(convertToString(body), {
+  const task = parseOverpassResponse(convertToString(body), {
     regionId: region.id,
     updatedAt: device.clock.getTime(),
   });
+  return runIncrementally(task, device.clock);
 }

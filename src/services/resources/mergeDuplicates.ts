@@ -3,6 +3,7 @@ import { around } from 'geokdbush';
 import { getDistanceMeters } from '../../models/geometry';
 import type { Resource } from '../../models/resource';
 import { buildPointTree } from './buildPointTree';
+import type { IncrementalTask } from './incrementalTask';
 import { normalizeName } from '../../utils/normalizeName';
 
 const MERGE_RADIUS_METERS = {
@@ -39,7 +40,9 @@ function isDuplicate(first: Resource, second: Resource): boolean {
     : distanceMeters <= radii.unnamed;
 }
 
-function mergeResourcesOfKind(resources: Resource[]): Resource[] {
+function* mergeResourcesOfKind(
+  resources: Resource[],
+): IncrementalTask<Resource[]> {
   // Named resources go first, so that they absorb the unnamed.
   const candidates = partition(resources, ({ name }) => name !== '').flat();
   const tree = buildPointTree(candidates);
@@ -63,13 +66,18 @@ function mergeResourcesOfKind(resources: Resource[]): Resource[] {
       }
     }
     mergedResources.push(merged);
+    yield;
   }
   return mergedResources;
 }
 
 /** Merges elements that describe one facility. An unnamed input has an empty `name`. */
-export function mergeDuplicates(resources: Resource[]): Resource[] {
-  return Object.values(groupBy(resources, resource => resource.kind)).flatMap(
-    mergeResourcesOfKind,
-  );
+export function* mergeDuplicates(
+  resources: Resource[],
+): IncrementalTask<Resource[]> {
+  const mergedGroups: Resource[][] = [];
+  for (const group of Object.values(groupBy(resources, ({ kind }) => kind))) {
+    mergedGroups.push(yield* mergeResourcesOfKind(group));
+  }
+  return mergedGroups.flat();
 }

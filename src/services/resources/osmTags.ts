@@ -1,3 +1,4 @@
+import { mapValues } from 'es-toolkit';
 import {
   CATEGORY_BY_KIND,
   type ResourceKind,
@@ -41,18 +42,28 @@ export const TAG_RULES: TagRule[] = [
   ['motorcycleRepair', 'shop', 'motorcycle_repair'],
 ];
 
+/** Mappers type values such as "No" and "private " by hand. */
+export function normalizeKeyword(keyword: string): string {
+  return keyword.normalize('NFKC').trim().toLowerCase();
+}
+
+function normalizeTags(tags: Tags): Tags {
+  return mapValues(tags, value => value && normalizeKeyword(value));
+}
+
 function isUnavailable(tags: Tags): boolean {
   return (
     tags.access === 'private' ||
     tags.access === 'no' ||
     tags.disused === 'yes' ||
     tags.abandoned === 'yes' ||
-    /\((historical|closed)\)/i.test(tags.name ?? '')
+    /\((historical|closed)\)/.test(tags.name ?? '')
   );
 }
 
 /** Returns null for an element that the app must not offer as a resource. */
-export function findResourceKind(tags: Tags): ResourceKind | null {
+export function findResourceKind(rawTags: Tags): ResourceKind | null {
+  const tags = normalizeTags(rawTags);
   const kind = TAG_RULES.find(
     ([, key, value, requiredKey]) =>
       tags[key] === value && (!requiredKey || tags[requiredKey]),
@@ -65,7 +76,8 @@ export function findResourceKind(tags: Tags): ResourceKind | null {
   return isUndrinkable ? null : kind;
 }
 
-export function getWaterSafety(tags: Tags): WaterSafety {
+export function getWaterSafety(rawTags: Tags): WaterSafety {
+  const tags = normalizeTags(rawTags);
   if (tags['drinking_water:legal'] === 'no') {
     return 'unsafe';
   }

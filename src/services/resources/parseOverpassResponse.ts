@@ -1,27 +1,22 @@
-import { uniqBy } from 'es-toolkit';
+import { compact, uniqBy } from 'es-toolkit';
 import { z } from 'zod';
 import { t } from '../../i18n';
 import type { Coordinates } from '../../models/location';
-import { parsePhoneNumbers } from '../../models/phoneNumber';
-import {
-  CATEGORY_BY_KIND,
-  type Resource,
-  type ResourceKind,
-} from '../../models/resource';
+import type { Resource } from '../../models/resource';
+import { flatMapIncrementally, type IncrementalTask } from './incrementalTask';
 import { mergeDuplicates } from './mergeDuplicates';
-import { findResourceKind, getWaterSafety, type Tags } from './osmTags';
+import { findResourceKind, normalizeKeyword } from './osmTags';
 import { OverpassError } from './OverpassError';
+import { readResourceDetails } from './readResourceDetails';
 
 export const MAX_RESPONSE_BYTES = 30_000_000;
-// OpenStreetMap's own limit on a tag value.
-const MAX_TAG_LENGTH = 255;
 
 const coordinatesSchema = z.object({
   lat: z.number().min(-90).max(90),
   lon: z.number().min(-180).max(180),
 });
 const elementSchema = coordinatesSchema.partial().extend({
-  type: z.enum(['node', 'way', 'relation']),
+  type: z.string().transform(normalizeKeyword),
   id: z.number(),
   center: coordinatesSchema.optional(),
   nodes: z.array(z.number()).optional(),
@@ -50,7 +45,7 @@ function parseJson(text: string): unknown {
   }
 }
 
-function parseElements(text: string): OsmElement[] {
+function* parseElements(text: string): IncrementalTask<OsmElement[]> {
   const response = responseSchema.safeParse(parseJson(text.trim())).data;
   if (!response) {
     throw new OverpassError(
@@ -65,8 +60,8 @@ function parseElements(text: string): OsmElement[] {
       `Overpass query failed: ${response.remark}`,
     );
   }
-  const elements = response.elements.flatMap(
-    element => elementSchema.safeParse(element).data ?? [],
+  const elements = yield* flatMapIncrementally(response.elements, element =>
+    compact([elementSchema.safeParse(element).data]),
   );
   if (elements.length === 0 && response.elements.length > 0) {
     throw new OverpassError(
@@ -100,75 +95,36 @@ function computeWayCenter(
     : undefined;
 }
 
-function cleanText(text = ''): string | undefined {
-  return (
-    text.slice(0, MAX_TAG_LENGTH).normalize().replace(/\s+/g, ' ').trim() ||
-    undefined
-  );
-}
-
-function readPhone(tags: Tags): string | undefined {
-  const freeText = [tags.phone, tags['contact:phone'], tags['contact:mobile']]
-    .map(value => value?.slice(0, MAX_TAG_LENGTH))
-    .join(';');
-  return (
-    parsePhoneNumbers(freeText)
-      .map(number => number.text)
-      .join('; ') || undefined
-  );
-}
-
-function readDetails(kind: ResourceKind, tags: Tags) {
-  const category = CATEGORY_BY_KIND[kind];
-  const street = tags['addr:street'];
-  const isEmergencyKnown =
-    kind === 'hospital' &&
-    (tags.emergency === 'yes' || tags.emergency === 'no');
-  return {
-    category,
-    kind,
-    name:
-      cleanText(tags.name) ?? cleanText(tags['name:en'] ?? tags.brand) ?? '',
-    phone: readPhone(tags),
-    hours: cleanText(tags.opening_hours),
-    address: cleanText(street && `${tags['addr:housenumber'] ?? ''} ${street}`),
-    waterSafety: category === 'water' ? getWaterSafety(tags) : undefined,
-    audience: cleanText(
-      tags['social_facility:for']?.replace(/_/g, ' ').replace(/;/g, ', '),
-    ),
-    hasEmergencyDepartment: isEmergencyKnown
-      ? tags.emergency === 'yes'
-      : undefined,
-  };
-}
-
 /** Throws OverpassError for a failed response, so that it never replaces stored resources. */
-export function parseOverpassResponse(
+export function* parseOverpassResponse(
   text: string,
   source: Pick<Resource, 'regionId' | 'updatedAt'>,
-): Resource[] {
-  const elements = parseElements(text);
+): IncrementalTask<Resource[]> {
+  const elements = yield* parseElements(text);
   const nodePositions = new Map(
     elements
       .filter(element => element.type === 'node')
       .map(node => [node.id, getOwnPosition(node)]),
   );
-  const resources = elements.flatMap((element): Resource[] => {
-    const { type, id, tags } = element;
-    const kind = findResourceKind(tags);
-    const position =
-      getOwnPosition(element) ?? computeWayCenter(element, nodePositions);
-    return kind && position
-      ? [
-          {
-            id: `${type}/${id}`,
-            ...readDetails(kind, tags),
-            ...position,
-            ...source,
-          },
-        ]
-      : [];
-  });
+  const resources = yield* flatMapIncrementally(
+    elements,
+    (element): Resource[] => {
+      const { type, id, tags } = element;
+      const kind = findResourceKind(tags);
+      const position =
+        getOwnPosition(element) ?? computeWayCenter(element, nodePositions);
+      return kind && position
+        ? [
+            {
+              id: `${type}/${id}`,
+              ...readResourceDetails(kind, tags),
+              ...position,
+              ...source,
+            },
+          ]
+        : [];
+    },
+  );
   if (
     resources.length === 0 &&
     elements.some(({ tags }) => findResourceKind(tags))
@@ -178,10 +134,13 @@ export function parseOverpassResponse(
       'Overpass elements have no coordinates; the query must end with "out center"',
     );
   }
-  return mergeDuplicates(uniqBy(resources, resource => resource.id)).map(
-    resource => ({
+  const mergedResources = yield* mergeDuplicates(
+    uniqBy(resources, resource => resource.id),
+  );
+  return yield* flatMapIncrementally(mergedResources, resource => [
+    {
       ...resource,
       name: resource.name || t(`resources.kinds.${resource.kind}`),
-    }),
-  );
+    },
+  ]);
 }
