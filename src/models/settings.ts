@@ -12,6 +12,7 @@ export const settingsSchema = z.object({
   lastCountry: countryCodeSchema.nullable().default(null),
   theme: z.enum(THEME_PREFERENCES).default('system'),
   isLowBatteryMode: z.boolean().default(false),
+  isBackgroundRelayEnabled: z.boolean().default(true),
   isOnboarded: z.boolean().default(false),
 });
 

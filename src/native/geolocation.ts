@@ -11,7 +11,8 @@ const WATCH_DISTANCE_METERS = 5;
 NativeGeolocation.setRNConfiguration({
   skipPermissionRequests: true,
   authorizationLevel: 'whenInUse',
-  enableBackgroundLocationUpdates: false,
+  // An SOS asks for a fix while the phone is locked. Nothing else does.
+  enableBackgroundLocationUpdates: true,
   locationProvider: 'android',
 });
 

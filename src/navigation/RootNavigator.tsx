@@ -14,6 +14,7 @@ import { alertRoutes } from './routes/alertRoutes';
 import { cardRoutes } from './routes/cardRoutes';
 import { guideRoutes } from './routes/guideRoutes';
 import { mapRoutes } from './routes/mapRoutes';
+import { sosRoutes } from './routes/sosRoutes';
 import { Stack } from './Stack';
 import { TabNavigator } from './TabNavigator';
 import type { StackParams } from './types';
@@ -70,6 +71,7 @@ export function RootNavigator() {
         {cardRoutes}
         {guideRoutes}
         {mapRoutes}
+        {sosRoutes}
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -3,6 +3,7 @@ import {
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
 import { ConnectivityBadge } from '../components/home/ConnectivityBadge';
+import { SosBanners } from '../components/sos/SosBanners';
 import { t } from '../i18n';
 import { AlertsScreen } from '../screens/alerts/AlertsScreen';
 import { AssistantScreen } from '../screens/assistant/AssistantScreen';
@@ -17,7 +18,12 @@ import type { TabParams } from './types';
 
 const Tab = createBottomTabNavigator<TabParams>();
 
-const renderTabBar = (props: BottomTabBarProps) => <TabBar {...props} />;
+const renderTabBar = (props: BottomTabBarProps) => (
+  <>
+    <SosBanners />
+    <TabBar {...props} />
+  </>
+);
 const renderConnectivityBadge = () => <ConnectivityBadge />;
 
 export function TabNavigator() {

@@ -4,6 +4,7 @@ import type { AlertRouteParams } from './routes/alertRoutes';
 import type { CardRouteParams } from './routes/cardRoutes';
 import type { GuideRouteParams } from './routes/guideRoutes';
 import type { MapRouteParams, MapTabParams } from './routes/mapRoutes';
+import type { SosRouteParams } from './routes/sosRoutes';
 
 export type TabParams = {
   Home: undefined;
@@ -17,7 +18,8 @@ export type TabParams = {
 export type StackParams = AlertRouteParams &
   CardRouteParams &
   GuideRouteParams &
-  MapRouteParams & {
+  MapRouteParams &
+  SosRouteParams & {
     Onboarding: undefined;
     Tabs: NavigatorScreenParams<TabParams>;
   };

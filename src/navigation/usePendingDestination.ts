@@ -1,4 +1,5 @@
 import {
+  CommonActions,
   StackActions,
   type NavigationAction,
   type NavigationContainerRefWithCurrent,
@@ -11,6 +12,12 @@ import type { StackParams } from './types';
 
 function getNavigationAction(destination: Destination): NavigationAction {
   switch (destination.kind) {
+    case 'incomingSos':
+      return CommonActions.navigate('IncomingSos', { id: destination.id });
+    case 'nearbySos':
+      return CommonActions.navigate('NearbySos');
+    case 'sosStatus':
+      return CommonActions.navigate('SosStatus');
     case 'alert':
       return StackActions.push('AlertDetail', { alertKey: destination.id });
     default:

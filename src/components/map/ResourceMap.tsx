@@ -16,6 +16,7 @@ import {
 import { useRegionStore, useResourceStore } from '../../stores/mapStore';
 import { createStyles, SPACING } from '../../theme';
 import { AppText } from '../common/AppText';
+import { useSosPins } from '../sos/useSosPins';
 import { MapCanvas } from './MapCanvas';
 import { MapStatusBar } from './MapStatusBar';
 import { SaveRegionPrompt } from './SaveRegionPrompt';
@@ -41,6 +42,7 @@ export function ResourceMap({
   const styles = useStyles();
   const index = useResourceStore(state => state.index);
   const hasRegions = useRegionStore(state => state.regions.length > 0);
+  const sosPinProps = useSosPins();
   const { camera, viewport, moveCamera } = mapCamera;
   const { center, zoom } = viewport ?? camera;
 
@@ -90,6 +92,7 @@ export function ResourceMap({
         pins={pins}
         selectedPinId={selectedResource?.id}
         onPressPin={handlePinPress}
+        {...sosPinProps}
       >
         {hasRegions && (
           <View style={styles.statusBar}>

@@ -12,6 +12,7 @@ import { readAloud } from './readAloud';
 import { regions } from './regions';
 import { resources } from './resources';
 import { settings } from './settings';
+import { sos } from './sos';
 import { storage } from './storage';
 
 export const english = {
@@ -29,5 +30,6 @@ export const english = {
   regions,
   resources,
   settings,
+  sos,
   storage,
 };

@@ -7,6 +7,9 @@ import { PermissionNotice } from '../../components/common/PermissionNotice';
 import { StorageFailureNotice } from '../../components/common/RequireStorage';
 import { Screen } from '../../components/common/Screen';
 import { NearestResourcesCard } from '../../components/map/NearestResourcesCard';
+import { BluetoothNotice } from '../../components/sos/BluetoothNotice';
+import { HomeSos } from '../../components/sos/HomeSos';
+import { PhonesNearbyFigure } from '../../components/sos/PhonesNearbyFigure';
 import { t } from '../../i18n';
 import { useOpenTab } from '../../navigation/useAppNavigation';
 
@@ -14,10 +17,12 @@ export function HomeScreen() {
   const openTab = useOpenTab();
   return (
     <Screen>
+      <HomeSos />
       <EmergencyCallButton />
       <StorageFailureNotice />
       <FigureCard>
         <AlertsFigure />
+        <PhonesNearbyFigure />
       </FigureCard>
       <ActionGrid>
         <ActionCard
@@ -35,6 +40,7 @@ export function HomeScreen() {
           onPress={() => openTab('Guides')}
         />
       </ActionGrid>
+      <BluetoothNotice />
       <EmergencyCardGrid />
       <NearestResourcesCard />
       <PermissionNotice name="location" />

@@ -1,11 +1,16 @@
 import type { Device } from '../../device';
 import type { Storage } from '../../storage/openStorage';
+import { BluetoothService } from '../bluetooth/BluetoothService';
 import { MetronomeService } from '../cards/MetronomeService';
 import { TourniquetService } from '../cards/TourniquetService';
 import { LocationService } from '../location/LocationService';
+import { MeshService } from '../mesh/MeshService';
 import { NetworkService } from '../network/NetworkService';
 import { PermissionService } from '../permissions/PermissionService';
 import { SettingsService } from '../settings/SettingsService';
+import { IncomingSosService } from '../sos/IncomingSosService';
+import { runRelay } from '../sos/runRelay';
+import { SosService } from '../sos/SosService';
 import { ReadAloudService } from '../speech/ReadAloudService';
 import { SystemService } from '../system/SystemService';
 import type { Scope } from './Scope';
@@ -19,6 +24,10 @@ export interface CoreServices {
   network: NetworkService;
   permissions: PermissionService;
   location: LocationService;
+  bluetooth: BluetoothService;
+  mesh: MeshService;
+  sos: SosService;
+  incomingSos: IncomingSosService;
   metronome: MetronomeService;
   tourniquet: TourniquetService;
   readAloud: ReadAloudService;
@@ -36,7 +45,7 @@ export function createCoreServices(device: Device, scope: Scope): CoreServices {
     settings,
     permissions,
   });
-  return {
+  const base = {
     device,
     scope,
     system,
@@ -44,6 +53,18 @@ export function createCoreServices(device: Device, scope: Scope): CoreServices {
     network,
     permissions,
     location,
+  };
+  const bluetooth = new BluetoothService(base);
+  const mesh = new MeshService({ ...base, bluetooth });
+  const sos = new SosService({ ...base, bluetooth, mesh });
+  const incomingSos = new IncomingSosService({ ...base, mesh, sos });
+  runRelay({ ...base, bluetooth, mesh, sos });
+  return {
+    ...base,
+    bluetooth,
+    mesh,
+    sos,
+    incomingSos,
     metronome: new MetronomeService({ device, scope }),
     tourniquet: new TourniquetService({ device, scope }),
     readAloud: new ReadAloudService({ device, scope }),
@@ -55,5 +76,9 @@ export async function attachStorage(
   storage: Storage,
 ): Promise<void> {
   await core.settings.attachStorage(storage);
+  // In this order, so that no restored message raises an alarm as a new one.
+  await core.sos.attachStorage(storage);
+  await core.incomingSos.attachStorage(storage);
+  await core.mesh.attachStorage(storage);
   await core.tourniquet.attachStorage(storage);
 }

@@ -1,0 +1,53 @@
+import { StyleSheet } from 'react-native';
+import { useLiveFix } from '../../hooks/useLiveFix';
+import { t } from '../../i18n';
+import {
+  formatSosLocation,
+  formatSosSummary,
+  formatTimeAndAge,
+} from '../../i18n/formatSos';
+import type { IncomingSos } from '../../models/sos';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useSetting } from '../../stores/settingsStore';
+import { SPACING } from '../../theme';
+import { AppText } from '../common/AppText';
+import { Card } from '../common/Card';
+import { Touchable } from '../common/Touchable';
+import { IncomingSosBadges } from './IncomingSosBadges';
+import { getIncomingState, INCOMING_TONES } from './sosAppearance';
+
+export function IncomingSosCard({
+  sos,
+  now,
+}: {
+  sos: IncomingSos;
+  now: number;
+}) {
+  const navigation = useAppNavigation();
+  const fix = useLiveFix();
+  const units = useSetting('units');
+  const sosState = getIncomingState(sos);
+  const heading = t(`sos.incoming.headings.${sosState}`);
+  const time = formatTimeAndAge(sos.sentAt, now);
+  return (
+    <Touchable
+      label={[heading, formatSosSummary(sos, fix, units), sos.note, time]
+        .filter(Boolean)
+        .join(', ')}
+      onPress={() => navigation.navigate('IncomingSos', { id: sos.id })}
+    >
+      <Card stripe={INCOMING_TONES[sosState]} style={styles.card}>
+        <IncomingSosBadges sos={sos} />
+        <AppText variant="section">
+          {sosState === 'active' ? formatSosLocation(sos, fix, units) : heading}
+        </AppText>
+        {sos.note ? <AppText>{sos.note}</AppText> : null}
+        <AppText variant="secondary" color="mutedText">
+          {time}
+        </AppText>
+      </Card>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({ card: { gap: SPACING.xs } });

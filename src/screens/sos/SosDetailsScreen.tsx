@@ -1,0 +1,133 @@
+import {
+  usePreventRemove,
+  type NavigationAction,
+} from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/common/AppText';
+import { Button } from '../../components/common/Button';
+import { Chip } from '../../components/common/Chip';
+import { Dialog } from '../../components/common/Dialog';
+import { KeyboardSafeView } from '../../components/common/KeyboardSafeView';
+import { Notice } from '../../components/common/Notice';
+import { Screen } from '../../components/common/Screen';
+import { TextField } from '../../components/common/TextField';
+import { SOS_TYPE_ICONS } from '../../components/sos/sosAppearance';
+import { t } from '../../i18n';
+import {
+  getNoteLength,
+  isOutgoingSosActive,
+  MAX_NOTE_LENGTH,
+  normalizeNote,
+  SOS_TYPES,
+} from '../../models/sos';
+import type { ScreenProps } from '../../navigation/types';
+import { useCoreServices } from '../../stores/appStore';
+import { useSosStore } from '../../stores/sosStore';
+import { SPACING } from '../../theme';
+
+export function SosDetailsScreen({ navigation }: ScreenProps<'SosDetails'>) {
+  const { sos } = useCoreServices();
+  const savedDetails = useSosStore(state => state.details);
+  const isSosActive = useSosStore(state => isOutgoingSosActive(state.outgoing));
+  const [type, setType] = useState(savedDetails.type);
+  const [note, setNote] = useState(savedDetails.note);
+  const [isSaved, setIsSaved] = useState(false);
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(
+    null,
+  );
+  const hasChanges =
+    type !== savedDetails.type || normalizeNote(note) !== savedDetails.note;
+  const noteLength = getNoteLength(note);
+  const excessLength = noteLength - MAX_NOTE_LENGTH;
+
+  usePreventRemove(hasChanges, ({ data }) => setBlockedAction(data.action));
+  useEffect(() => {
+    if (isSaved) {
+      navigation.goBack();
+    }
+  }, [isSaved, navigation]);
+
+  const saveDetails = () => {
+    sos.setDetails({ type, note });
+    setIsSaved(true);
+  };
+
+  return (
+    <KeyboardSafeView>
+      <Screen>
+        <AppText variant="section" role="heading">
+          {t('sos.details.type')}
+        </AppText>
+        <View
+          role="radiogroup"
+          aria-label={t('sos.details.type')}
+          style={styles.types}
+        >
+          {SOS_TYPES.map(option => (
+            <Chip
+              key={option}
+              role="radio"
+              icon={SOS_TYPE_ICONS[option]}
+              text={t(`sos.types.${option}`)}
+              isSelected={option === type}
+              onPress={() => setType(option)}
+            />
+          ))}
+        </View>
+        <TextField
+          multiline
+          submitBehavior="blurAndSubmit"
+          enterKeyHint="done"
+          label={t('sos.details.note')}
+          placeholder={t('sos.details.notePlaceholder')}
+          hint={t('sos.details.noteLength', {
+            length: noteLength,
+            limit: MAX_NOTE_LENGTH,
+          })}
+          error={
+            excessLength > 0
+              ? t('sos.details.noteTooLong', {
+                  count: excessLength,
+                  limit: MAX_NOTE_LENGTH,
+                })
+              : undefined
+          }
+          value={note}
+          onChangeText={setNote}
+        />
+        <Button
+          label={t(isSosActive ? 'sos.details.update' : 'sos.details.save')}
+          disabled={excessLength > 0}
+          onPress={saveDetails}
+        />
+        <Notice
+          tone="neutral"
+          icon="visibility"
+          message={t('sos.details.privacy')}
+        />
+      </Screen>
+      {blockedAction && (
+        <Dialog
+          icon="edit-note"
+          tone="warning"
+          title={t('sos.details.discardTitle')}
+          message={t('sos.details.discardMessage')}
+          actions={[
+            {
+              label: t('sos.details.discard'),
+              variant: 'dangerSecondary',
+              onPress: () => navigation.dispatch(blockedAction),
+            },
+          ]}
+          dismissLabel={t('sos.details.keepEditing')}
+          onDismiss={() => setBlockedAction(null)}
+        />
+      )}
+    </KeyboardSafeView>
+  );
+}
+
+const styles = StyleSheet.create({
+  types: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
+});
