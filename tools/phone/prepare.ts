@@ -1,7 +1,9 @@
 import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { parse } from 'yaml';
 import { z } from 'zod';
+import { APP_VERSION } from '../../src/models/appVersion';
 import { buildConfigSchema } from '../../src/models/buildConfig';
+import { computeBuildNumber } from './computeBuildNumber';
 
 const CONFIG_PATH = 'holdfast.config.yaml';
 
@@ -15,3 +17,13 @@ if (!result.success) {
 }
 mkdirSync('dist', { recursive: true });
 writeFileSync('dist/config.json', JSON.stringify(result.data));
+
+const buildNumber = computeBuildNumber(APP_VERSION);
+writeFileSync(
+  'dist/version.json',
+  JSON.stringify({ name: APP_VERSION, buildNumber }),
+);
+writeFileSync(
+  'dist/version.xcconfig',
+  `MARKETING_VERSION = ${APP_VERSION}\nCURRENT_PROJECT_VERSION = ${buildNumber}\n`,
+);
