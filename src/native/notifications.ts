@@ -42,6 +42,7 @@ export const notifications: Notifications = {
       data: destination,
       android: {
         channelId,
+        smallIcon: 'ic_notification',
         category: AndroidCategory.ALARM,
         loopSound: channel === 'sos',
         pressAction: { id: 'default' },

@@ -48,5 +48,7 @@ function checkBundle(platform: string): void {
   );
 }
 
-mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
-['android', 'ios'].forEach(checkBundle);
+export function checkBundles(): void {
+  mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
+  ['android', 'ios'].forEach(checkBundle);
+}
