@@ -8,7 +8,7 @@ import {
   timeSchema,
 } from './fields';
 
-// MeteoAlarm's JSON form of a shape was not available to check, so a string and a list are both accepted.
+// A JSON encoding of CAP can give a single shape as a string or as a list.
 const shapeListSchema = z
   .union([
     z.string().transform(text => [text.trim()]),

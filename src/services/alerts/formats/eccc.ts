@@ -28,7 +28,7 @@ const featureSchema = z.object({
     alert_type: keywordSchema,
     status_en: keywordSchema,
     risk_colour_en: keywordSchema,
-    alert_name_en: identifierSchema,
+    alert_name_en: textSchema,
     alert_name_fr: textSchema,
     alert_text_en: textSchema,
     alert_text_fr: textSchema,
@@ -56,7 +56,10 @@ function parseFeature(feature: unknown, context: ParseContext): AlertBatch {
   const isFrench = selectLanguage(['en', 'fr'], context) === 'fr';
   const getLocalizedText = (
     field: 'alert_name' | 'alert_text' | 'feature_name',
-  ) => (isFrench && row[`${field}_fr`]) || row[`${field}_en`];
+  ) =>
+    (isFrench && row[`${field}_fr`]) ||
+    row[`${field}_en`] ||
+    row[`${field}_fr`];
   const areaDesc = getLocalizedText('feature_name');
   if (row.status_en === 'ended') {
     // Omitting the row ends the alert. A cancellation of `id` would also end a newer warning for the zone.

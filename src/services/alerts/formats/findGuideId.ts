@@ -33,7 +33,7 @@ const GUIDE_PATTERNS: [guideId: string, pattern: RegExp][] = [
 
 /** Returns the id of the guide for the hazard that `eventName` describes. */
 export function findGuideId(eventName: string): string | null {
-  const lowercaseName = eventName.toLowerCase();
+  const lowercaseName = eventName.toLowerCase().replace(/\s+/g, ' ');
   return (
     GUIDE_PATTERNS.find(([, pattern]) => pattern.test(lowercaseName))?.[0] ??
     null

@@ -7,10 +7,14 @@ export type XmlElement = TNode;
 
 const FEED_ROOT_NAMES = ['rss', 'feed', 'RDF', 'EDXLDistribution', 'alerts'];
 
-// Both patterns also match comments or CDATA, so that tags inside those are skipped.
-const OPENING_TAG = /<!--[^]*?(?:-->|$)|<([\w:.-]+)[^<>]*>?/g;
+const SECTION_TERMINATORS = new Map([
+  ['<!--', '-->'],
+  ['<![CDATA[', ']]>'],
+]);
+// Both patterns also match the start of a comment or CDATA section, for `findTags` to skip.
+const OPENING_TAG = /<(?:!--|!\[CDATA\[|([\w:.-]+)[^<>]*>?)/;
 const ITEM_TAG =
-  /<(?:!--[^]*?(?:-->|$)|!\[CDATA\[[^]*?(?:\]\]>|$)|(\/?)(?:\w+:)?(item|entry|alert)(?:\s[^<>]*)?>)/g;
+  /<(?:!--|!\[CDATA\[|(\/?)(?:\w+:)?(item|entry|alert)(?:\s[^<>]*)?>)/;
 
 function removePrefix(tagName: string): string {
   return tagName.slice(tagName.indexOf(':') + 1);
@@ -74,8 +78,26 @@ function parseElement(xml: string): XmlElement {
   })[0] as XmlElement;
 }
 
+/** Yields the matches of `tagPattern` outside comments and CDATA sections. */
+function* findTags(
+  xml: string,
+  tagPattern: RegExp,
+): Generator<RegExpExecArray> {
+  const pattern = new RegExp(tagPattern, 'g');
+  for (let match = pattern.exec(xml); match; match = pattern.exec(xml)) {
+    const terminator = SECTION_TERMINATORS.get(match[0]);
+    if (terminator) {
+      // A lazy quantifier would be quadratic here: Hermes scans the rest of the input for each one.
+      const endIndex = xml.indexOf(terminator, pattern.lastIndex);
+      pattern.lastIndex = endIndex === -1 ? xml.length : endIndex;
+    } else {
+      yield match;
+    }
+  }
+}
+
 function findRootTag(xml: string): { tagName: string; isSelfClosing: boolean } {
-  for (const [tag, tagName] of xml.matchAll(OPENING_TAG)) {
+  for (const [tag, tagName] of findTags(xml, OPENING_TAG)) {
     if (tagName) {
       return { tagName, isSelfClosing: tag.endsWith('/>') };
     }
@@ -98,7 +120,7 @@ export async function readXmlItems<Item>(
   let openedCount = 0;
   let closedCount = 0;
   let openTag: { name: string; index: number } | null = null;
-  for (const match of xml.matchAll(ITEM_TAG)) {
+  for (const match of findTags(xml, ITEM_TAG)) {
     const [tag, slash, name] = match;
     if (!name || (openTag && name !== openTag.name)) {
       continue;
