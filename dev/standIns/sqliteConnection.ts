@@ -6,8 +6,9 @@ export function createSqliteConnection(
   database: Database,
   keyHex: string,
 ): DatabaseConnection {
+  // This build runs PBKDF2 even on a raw key, which is random and needs no stretching.
   database.exec(
-    `PRAGMA cipher = 'sqlcipher'; PRAGMA legacy = 4; PRAGMA key = "x'${keyHex}'"`,
+    `PRAGMA cipher = 'sqlcipher'; PRAGMA legacy = 4; PRAGMA kdf_iter = 1; PRAGMA key = "x'${keyHex}'"`,
   );
   return {
     async executeSql(sql, parameters = []) {

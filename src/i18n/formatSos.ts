@@ -1,4 +1,3 @@
-import { format } from 'date-fns/format';
 import { t } from '.';
 import { getBearingDegrees, getDistanceMeters } from '../models/geometry';
 import type { Coordinates } from '../models/location';
@@ -9,7 +8,7 @@ import {
   type OutgoingSos,
   type SosMessage,
 } from '../models/sos';
-import { formatRelativeTime } from './format';
+import { formatClockTime, formatRelativeTime } from './format';
 import {
   formatCompassPoint,
   formatCoordinates,
@@ -75,13 +74,9 @@ export function formatOutgoingDetail({
   }
 }
 
-function formatClockTime(time: number): string {
-  return format(time, 'HH:mm');
-}
-
 export function formatTimeAndAge(time: number, now: number): string {
   return t('sos.timeAndAge', {
-    time: formatClockTime(time),
+    time: formatClockTime(time, now),
     age: formatRelativeTime(time, now),
   });
 }
@@ -103,14 +98,14 @@ export function formatSosPosition(
   });
 }
 
-export function formatTextMessage(sos: OutgoingSos): string {
+export function formatTextMessage(sos: OutgoingSos, now: number): string {
   const coordinates = getSosCoordinates(sos);
   return [
     t('sos.status.textIntroduction', { type: t(`sos.types.${sos.type}`) }),
     coordinates &&
       sos.locAt !== null &&
       t('sos.status.textPosition', {
-        time: formatClockTime(sos.locAt),
+        time: formatClockTime(sos.locAt, now),
         coordinates: formatCoordinates(coordinates),
       }),
     sos.note,

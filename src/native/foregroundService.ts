@@ -31,6 +31,7 @@ export const foregroundService: ForegroundService = {
       body,
       android: {
         channelId,
+        smallIcon: 'ic_notification',
         asForegroundService: true,
         foregroundServiceTypes: usesLocation
           ? [CONNECTED_DEVICE_TYPE, LOCATION_TYPE]

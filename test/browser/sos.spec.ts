@@ -1,10 +1,20 @@
-import { expect, test } from './support/fixtures';
+import { expect, test as base } from './support/fixtures';
 import { PhoneDriver } from './support/PhoneDriver';
 import { addPhone, cancelSos, holdSos } from './support/sosActions';
 
-test('acceptance 7: a 1 s press sends nothing', async ({ page, phone }) => {
-  await phone.completeFirstRun();
-  const receiver = await addPhone(page, 'B');
+/** `receiver` is a second phone 40 m east of `phone`; both have finished first run. */
+const test = base.extend({
+  async receiver({ page, phone }, provide) {
+    await phone.completeFirstRun();
+    await provide(await addPhone(page, 'B'));
+  },
+});
+
+test('acceptance 7: a 1 s press sends nothing', async ({
+  page,
+  phone,
+  receiver,
+}) => {
   await expect(phone.getButton('Phones nearby, 1')).toBeVisible();
   await phone.getButton('Send SOS').click({ delay: 1000 });
   await page.waitForTimeout(3000);
@@ -15,11 +25,9 @@ test('acceptance 7: a 1 s press sends nothing', async ({ page, phone }) => {
 });
 
 test('acceptance 8: a 3 s hold shows the SOS and its distance on a second phone', async ({
-  page,
   phone,
+  receiver,
 }) => {
-  await phone.completeFirstRun();
-  const receiver = await addPhone(page, 'B');
   await holdSos(phone);
 
   await expect(receiver.getText('Incoming SOS')).toBeVisible();
@@ -28,11 +36,9 @@ test('acceptance 8: a 3 s hold shows the SOS and its distance on a second phone'
 });
 
 test('an incoming SOS is pinned on the map, and its pin opens it', async ({
-  page,
   phone,
+  receiver,
 }) => {
-  await phone.completeFirstRun();
-  const receiver = await addPhone(page, 'B');
   await holdSos(phone);
   await receiver.tapButton('Show on map');
   await receiver.tapButton('SOS here: Other emergency');
@@ -41,11 +47,9 @@ test('an incoming SOS is pinned on the map, and its pin opens it', async ({
 });
 
 test('acceptance 9: a cancel shows the sender as safe', async ({
-  page,
   phone,
+  receiver,
 }) => {
-  await phone.completeFirstRun();
-  const receiver = await addPhone(page, 'B');
   await holdSos(phone);
   await expect(
     phone.getText('At least 1 phone has received it.'),

@@ -91,7 +91,7 @@ describe('an expired SOS', () => {
   beforeEach(async () => {
     await startSender();
     await sendSos();
-    await world.advanceTime(HOUR_MS);
+    await world.advanceTime(HOUR_MS + 10 * MINUTE_MS);
   });
 
   test('is not restarted by editing the note', () => {

@@ -105,7 +105,6 @@ export function createMeshWorld() {
       startTestApp({
         clock,
         radioMedium,
-        deviceOverrides: { cryptography },
         phoneState: {
           isAirplaneMode: true,
           permissions: GRANTED_PERMISSIONS,
@@ -113,6 +112,7 @@ export function createMeshWorld() {
           ...phoneState,
         },
         ...options,
+        deviceOverrides: { cryptography, ...options.deviceOverrides },
       }),
     /** Connects to the one app in range of `eastMeters` and completes the handshake. */
     async connectScriptedPeer(eastMeters, onPacket?) {

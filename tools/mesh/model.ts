@@ -10,12 +10,12 @@ export interface Scenario {
 
 // prettier-ignore
 export const SCENARIOS: Scenario[] = [
-  { name: 'sparse', phoneCount: 20, sideMeters: 1000, walkingShare: 0.5, layoutCount: 60, sendersPerLayout: 5 },
-  { name: 'town', phoneCount: 100, sideMeters: 1000, walkingShare: 0.3, layoutCount: 20, sendersPerLayout: 3 },
-  { name: 'district', phoneCount: 500, sideMeters: 1000, walkingShare: 0.3, layoutCount: 6, sendersPerLayout: 3 },
-  { name: 'still', phoneCount: 200, sideMeters: 600, walkingShare: 0, layoutCount: 30, sendersPerLayout: 2 },
-  { name: 'shelter', phoneCount: 50, sideMeters: 100, walkingShare: 0.1, layoutCount: 20, sendersPerLayout: 2 },
-  { name: 'crowd', phoneCount: 500, sideMeters: 300, walkingShare: 0.3, layoutCount: 3, sendersPerLayout: 1 },
+  { name: 'sparse', phoneCount: 20, sideMeters: 1000, walkingShare: 0.5, layoutCount: 40, sendersPerLayout: 5 },
+  { name: 'town', phoneCount: 100, sideMeters: 1000, walkingShare: 0.3, layoutCount: 20, sendersPerLayout: 2 },
+  { name: 'district', phoneCount: 500, sideMeters: 1000, walkingShare: 0.3, layoutCount: 12, sendersPerLayout: 1 },
+  { name: 'still', phoneCount: 200, sideMeters: 600, walkingShare: 0, layoutCount: 40, sendersPerLayout: 1 },
+  { name: 'shelter', phoneCount: 50, sideMeters: 100, walkingShare: 0.1, layoutCount: 20, sendersPerLayout: 1 },
+  { name: 'crowd', phoneCount: 500, sideMeters: 300, walkingShare: 0.3, layoutCount: 2, sendersPerLayout: 1 },
 ];
 
 /** Values are drawn uniformly from an interval. */

@@ -7,9 +7,9 @@ import { Button } from '../common/Button';
 
 /** The user chooses the recipient, because many emergency numbers do not accept texts. */
 export function TextMessageButton({ sos }: { sos: OutgoingSos }) {
-  const { system } = useCoreServices().device;
+  const { clock, system } = useCoreServices().device;
   const composeMessage = () => {
-    const text = formatTextMessage(sos);
+    const text = formatTextMessage(sos, clock.getTime());
     const separator = system.platform === 'ios' ? '&' : '?';
     system
       .openUrl(`sms:${separator}body=${encodeURIComponent(text)}`)

@@ -11,6 +11,7 @@ import { SettingsService } from '../settings/SettingsService';
 import { IncomingSosService } from '../sos/IncomingSosService';
 import { runRelay } from '../sos/runRelay';
 import { SosService } from '../sos/SosService';
+import { watchLocationDuringSos } from '../sos/watchLocationDuringSos';
 import { ReadAloudService } from '../speech/ReadAloudService';
 import { SystemService } from '../system/SystemService';
 import type { Scope } from './Scope';
@@ -59,6 +60,7 @@ export function createCoreServices(device: Device, scope: Scope): CoreServices {
   const sos = new SosService({ ...base, bluetooth, mesh });
   const incomingSos = new IncomingSosService({ ...base, mesh, sos });
   runRelay({ ...base, bluetooth, mesh, sos });
+  watchLocationDuringSos({ ...base, sos });
   return {
     ...base,
     bluetooth,

@@ -74,6 +74,13 @@ export class LocationService {
     };
   }
 
+  /** Keeps updating the fix after the app leaves the foreground. Requires the permission. */
+  watchLocationInBackground(): Unsubscribe {
+    return this.dependencies.device.geolocation.subscribeToFixes(fix =>
+      this.setFix(fix),
+    );
+  }
+
   private canTrack(): boolean {
     const { scope, system, permissions } = this.dependencies;
     return (

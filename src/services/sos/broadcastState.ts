@@ -57,7 +57,8 @@ export function isSignificantFix(
 ): boolean {
   return (
     !sentFix ||
-    getDistanceMeters(sentFix, fix) >= SIGNIFICANT_DISTANCE_METERS ||
+    getDistanceMeters(sentFix, fix) >=
+      Math.max(SIGNIFICANT_DISTANCE_METERS, fix.accuracyMeters) ||
     fix.measuredAt - sentFix.measuredAt >= SIGNIFICANT_FIX_AGE_MS ||
     fix.accuracyMeters < sentFix.accuracyMeters / 2
   );
