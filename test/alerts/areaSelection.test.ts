@@ -1,8 +1,13 @@
-import { createMeteoAlarmFeed } from '../../dev/server/alerts/jsonFormats';
+import {
+  createEcccFeature,
+  createFeatureCollection,
+  createMeteoAlarmFeed,
+} from '../../dev/server/alerts/jsonFormats';
 import { GRANTED_PERMISSIONS } from '../support/startTestApp';
 import {
   createNwsFeed,
   NWS_PATH,
+  OTTAWA,
   startAlertApp,
   VIENNA,
   WARNING,
@@ -72,6 +77,19 @@ describe('with a feed that gives only area names', () => {
 
     expect(getMatches(app).Tirol).toBe('unconfirmed');
   });
+});
+
+test('a selected area applies although its polygon is far from the phone', async () => {
+  const app = await startAlertApp(
+    {
+      '/api.weather.gc.ca/collections/weather-alerts/items':
+        createFeatureCollection([createEcccFeature(WARNING)]),
+    },
+    { position: OTTAWA },
+  );
+  await selectAreas(app, 'CA', [WARNING.area.name]);
+
+  expect(getMatches(app)).toEqual({ [WARNING.area.name]: 'confirmed' });
 });
 
 describe('without a location', () => {

@@ -32,11 +32,16 @@ export function createAreaMatcher(
   const deselectedNames = new Set(watchedArea.deselectedNames);
   const countryName = countryCode && getCountryName(countryCode);
 
-  function matchName(name: string): AreaMatch {
+  function isSelected({ name, countries }: AlertArea): boolean {
+    return (
+      selectedNames.size > 0 &&
+      !countries &&
+      splitAreaName(name).some(part => selectedNames.has(normalizeName(part)))
+    );
+  }
+
+  function matchUnselectedName(name: string): AreaMatch {
     const parts = splitAreaName(name);
-    if (parts.some(part => selectedNames.has(normalizeName(part)))) {
-      return 'confirmed';
-    }
     const isDeselected =
       parts.length > 0 &&
       name !== countryName &&
@@ -63,6 +68,9 @@ export function createAreaMatcher(
   }
 
   function matchArea(area: AlertArea): AreaMatch {
+    if (isSelected(area)) {
+      return 'confirmed';
+    }
     const { polygons = [], circles = [] } = area;
     if (boxes.length > 0 && polygons.length + circles.length > 0) {
       const isInside = boxes.some(
@@ -84,7 +92,7 @@ export function createAreaMatcher(
         );
       return isInCountry ? 'unconfirmed' : 'outside';
     }
-    return matchName(area.name);
+    return matchUnselectedName(area.name);
   }
 
   return alert => {

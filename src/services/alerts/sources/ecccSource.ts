@@ -64,8 +64,9 @@ export const ecccSource = createAlertSource({
     host: 'api.weather.gc.ca',
     disclosure: 'coarseBox',
   },
-  listUrls: ({ boxes }) =>
-    boxes.length > 0
+  // A selected zone has no box, so it needs the national feed.
+  listUrls: ({ boxes, selectedNames }) =>
+    boxes.length > 0 && selectedNames.length === 0
       ? boxes.map(box => `${FEED_URL}&bbox=${formatCoarseBox(box)}`)
       : [FEED_URL],
   fetchUrl: fetchAllPages,
