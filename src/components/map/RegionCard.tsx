@@ -67,7 +67,7 @@ export function RegionCard({ region }: { region: MapRegion }) {
     <Card stripe={tone}>
       <View style={styles.header}>
         <View style={styles.title}>
-          <Badge text={status} tone={tone} />{' '}
+          <Badge text={status} tone={tone} />
           <AppText variant="section" role="heading">
             {name}
           </AppText>

@@ -27,7 +27,7 @@ import { LastUpdatedCaption } from './LastUpdatedCaption';
 import { ResourceActions } from './ResourceActions';
 import { ResourceFacts } from './ResourceFacts';
 
-const SNAP_POINTS = ['58%', '95%'];
+const SNAP_POINTS = ['58%', '100%'];
 const WATER_TONES: Record<WaterSafety, Tone> = {
   drinkable: 'safe',
   boil: 'warning',

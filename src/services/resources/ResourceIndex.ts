@@ -103,14 +103,13 @@ export class ResourceIndex {
     zoom: number,
     categories: ResourceCategory[] = [],
   ): ResourcePin[] {
-    const visibleResources = this.selectCategories(categories).flatMap(
-      ({ resources, tree }) =>
-        // A fixed order keeps the clusters stable while the viewport moves.
-        at(
-          resources,
-          tree.range(...bbox).sort((first, second) => first - second),
-        ),
-    );
+    const visibleResources: Resource[] = [];
+    for (const { resources, tree } of this.selectCategories(categories)) {
+      // A fixed order keeps the clusters stable while the viewport moves.
+      for (const index of new Uint32Array(tree.range(...bbox)).sort()) {
+        visibleResources.push(resources[index]!);
+      }
+    }
     return clusterResources(visibleResources, zoom);
   }
 

@@ -1,4 +1,4 @@
-import Supercluster from 'supercluster';
+import Supercluster, { type PointFeature } from 'supercluster';
 import {
   createResourcePin,
   type Resource,
@@ -8,6 +8,14 @@ import { TILE_SIZE } from '../../models/tile';
 
 const CLUSTER_RADIUS_PIXELS = 48;
 const MAX_CLUSTER_ZOOM = 17;
+
+export function convertToFeature(resource: Resource): PointFeature<Resource> {
+  return {
+    type: 'Feature',
+    properties: resource,
+    geometry: { type: 'Point', coordinates: [resource.lon, resource.lat] },
+  };
+}
 
 /** Clusters one zoom level only: a full hierarchy would block the JS thread on each filter change. */
 export function clusterResources(
@@ -24,13 +32,7 @@ export function clusterResources(
     radius: CLUSTER_RADIUS_PIXELS,
     extent: TILE_SIZE,
   })
-    .load(
-      resources.map(resource => ({
-        type: 'Feature',
-        properties: resource,
-        geometry: { type: 'Point', coordinates: [resource.lon, resource.lat] },
-      })),
-    )
+    .load(resources.map(convertToFeature))
     .getClusters([-180, -90, 180, 90], level)
     .map(({ properties, geometry }) => {
       if (!('cluster' in properties)) {

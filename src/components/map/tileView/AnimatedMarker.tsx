@@ -3,11 +3,11 @@ import Animated, {
   useAnimatedStyle,
   type SharedValue,
 } from 'react-native-reanimated';
-import { convertToWorldPoint, getWorldScale } from '../../../models/viewport';
+import { convertToWorldPoint } from '../../../models/viewport';
 import { MIN_TOUCH_SIZE } from '../../../theme';
 import { Touchable } from '../../common/Touchable';
 import type { MapMarker } from '../markers';
-import type { Pose } from './useMapGestures';
+import { getTranslation, type Pose } from './pose';
 
 interface AnimatedMarkerProps {
   marker: MapMarker;
@@ -17,16 +17,9 @@ interface AnimatedMarkerProps {
 export function AnimatedMarker({ marker, pose }: AnimatedMarkerProps) {
   const { label, symbol, onPress } = marker;
   const { x: worldX, y: worldY } = convertToWorldPoint(marker.position);
-  const transformStyle = useAnimatedStyle(() => {
-    const { x, y, zoom } = pose.get();
-    const scale = getWorldScale(zoom);
-    return {
-      transform: [
-        { translateX: (worldX - x) * scale },
-        { translateY: (worldY - y) * scale },
-      ],
-    };
-  });
+  const transformStyle = useAnimatedStyle(() => ({
+    transform: getTranslation(pose.get(), worldX, worldY),
+  }));
   return (
     <Animated.View style={[styles.marker, transformStyle]}>
       {onPress ? (

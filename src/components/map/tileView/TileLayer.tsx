@@ -14,7 +14,7 @@ import {
   type TileRange,
 } from '../../../models/tile';
 import { getWorldScale } from '../../../models/viewport';
-import type { Pose } from './useMapGestures';
+import { getTranslation, type Pose } from './pose';
 
 // Native layout uses 32-bit floats, so tiles are positioned from the corner of a nearby block.
 const BLOCK_SIZE_TILES = 64;
@@ -61,17 +61,12 @@ function TileBlock({
   const { z } = origin;
   const worldX = (origin.x * TILE_SIZE) / getWorldScale(z);
   const worldY = (origin.y * TILE_SIZE) / getWorldScale(z);
-  const transformStyle = useAnimatedStyle(() => {
-    const { x, y, zoom } = pose.get();
-    const scale = getWorldScale(zoom);
-    return {
-      transform: [
-        { translateX: (worldX - x) * scale },
-        { translateY: (worldY - y) * scale },
-        { scale: 2 ** (zoom - z) },
-      ],
-    };
-  });
+  const transformStyle = useAnimatedStyle(() => ({
+    transform: [
+      ...getTranslation(pose.get(), worldX, worldY),
+      { scale: 2 ** (pose.get().zoom - z) },
+    ],
+  }));
   return (
     <Animated.View aria-hidden style={[styles.block, transformStyle]}>
       {children}

@@ -12,7 +12,8 @@ import {
   getWorldScale,
   type Camera,
 } from '../../../models/viewport';
-import { useMapGestures, type Pose } from './useMapGestures';
+import type { Pose } from './pose';
+import { useMapGestures } from './useMapGestures';
 
 /** React hears of a gesture only after it has moved this far, or has ended. */
 export const REPORT_DISTANCE_PIXELS = 96;

@@ -10,21 +10,13 @@ import {
   withTiming,
   type SharedValue,
 } from 'react-native-reanimated';
-import {
-  getWorldScale,
-  MAX_VIEW_ZOOM,
-  WORLD_SIZE,
-  type Point,
-  type Size,
-} from '../../../models/viewport';
+import { MAX_VIEW_ZOOM, type Point, type Size } from '../../../models/viewport';
+import { translatePose, type Pose } from './pose';
 
 const MOMENTUM_DURATION_MS = 500;
 // A cubic ease-out starts at three times its mean speed, which must match the finger's.
 const MOMENTUM_SECONDS = MOMENTUM_DURATION_MS / 1000 / 3;
 const TAP_SLOP_PIXELS = 12;
-
-/** The view's center in world points, and its zoom. */
-export type Pose = { x: number; y: number; zoom: number };
 
 interface MapGestureOptions {
   pose: SharedValue<Pose>;
@@ -33,20 +25,6 @@ interface MapGestureOptions {
   minZoom: number;
   /** A worklet. */
   onMoveEnd(): void;
-}
-
-function translatePose(
-  { x, y, zoom }: Pose,
-  pixelsX: number,
-  pixelsY: number,
-): Pose {
-  'worklet';
-  const scale = getWorldScale(zoom);
-  return {
-    x: clamp(x - pixelsX / scale, 0, WORLD_SIZE),
-    y: clamp(y - pixelsY / scale, 0, WORLD_SIZE),
-    zoom,
-  };
 }
 
 /** Pan with momentum, pinch and double tap, all on the UI thread. */
