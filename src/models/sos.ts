@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { Coordinates } from './location';
+import type { Coordinates, LocationFix } from './location';
 
 export const SOS_TYPES = ['medical', 'trapped', 'fire', 'other'] as const;
 export const HOLD_SECONDS = 3;
@@ -7,6 +7,8 @@ export const HOLD_SECONDS = 3;
 export const MAX_NOTE_LENGTH = 140;
 /** Per SOS. Further receipts are neither counted nor forwarded. */
 export const MAX_RECEIPT_COUNT = 50;
+// Just over the interval at which the foreground app refreshes its fix.
+const MAX_ORIGIN_AGE_MS = 6 * 60_000;
 
 export type SosType = (typeof SOS_TYPES)[number];
 
@@ -95,6 +97,14 @@ export function getSosCoordinates({
   lon,
 }: SosMessage): Coordinates | null {
   return lat === null || lon === null ? null : { lat, lon };
+}
+
+/** The fix from which to measure the way to a sender. An old one would point the wrong way. */
+export function selectOrigin(
+  fix: LocationFix | null,
+  now: number,
+): LocationFix | null {
+  return fix && now - fix.measuredAt <= MAX_ORIGIN_AGE_MS ? fix : null;
 }
 
 /** Collapses whitespace, control characters and bidirectional overrides to single spaces. */

@@ -4,7 +4,11 @@ import { t } from '../../i18n';
 import { formatCompassPoint, formatDistance } from '../../i18n/formatGeography';
 import { getBearingDegrees, getDistanceMeters } from '../../models/geometry';
 import type { Coordinates, LocationFix } from '../../models/location';
-import { getSosCoordinates, type IncomingSos } from '../../models/sos';
+import {
+  getSosCoordinates,
+  selectOrigin,
+  type IncomingSos,
+} from '../../models/sos';
 import { useSetting } from '../../stores/settingsStore';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
@@ -64,8 +68,8 @@ function Direction({ fix, target, targetAccuracyMeters }: DirectionProps) {
 }
 
 /** Live distance and bearing to the sender, or the reason why there is none. */
-export function DirectionCard({ sos }: { sos: IncomingSos }) {
-  const fix = useLiveFix();
+export function DirectionCard({ sos, now }: { sos: IncomingSos; now: number }) {
+  const fix = selectOrigin(useLiveFix(), now);
   const target = getSosCoordinates(sos);
   if (!target) {
     return (

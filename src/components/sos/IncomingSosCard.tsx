@@ -6,7 +6,7 @@ import {
   formatSosSummary,
   formatTimeAndAge,
 } from '../../i18n/formatSos';
-import type { IncomingSos } from '../../models/sos';
+import { selectOrigin, type IncomingSos } from '../../models/sos';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useSetting } from '../../stores/settingsStore';
 import { SPACING } from '../../theme';
@@ -24,7 +24,7 @@ export function IncomingSosCard({
   now: number;
 }) {
   const navigation = useAppNavigation();
-  const fix = useLiveFix();
+  const fix = selectOrigin(useLiveFix(), now);
   const units = useSetting('units');
   const sosState = getIncomingState(sos);
   const heading = t(`sos.incoming.headings.${sosState}`);

@@ -1,11 +1,12 @@
 import { StyleSheet, View } from 'react-native';
+import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { t } from '../../i18n';
 import {
   formatOutgoingDetail,
   formatOutgoingTitle,
   formatSosSummary,
 } from '../../i18n/formatSos';
-import { isIncomingSosActive } from '../../models/sos';
+import { isIncomingSosActive, selectOrigin } from '../../models/sos';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useLocationStore } from '../../stores/locationStore';
 import { useSetting } from '../../stores/settingsStore';
@@ -78,6 +79,7 @@ function OutgoingBanner() {
 function IncomingBanner() {
   const navigation = useAppNavigation();
   const fix = useLocationStore(state => state.fix);
+  const origin = selectOrigin(fix, useCurrentTime());
   const units = useSetting('units');
   const messages = useIncomingSos().filter(
     sos => !sos.isDismissed && !sos.isExpired,
@@ -96,7 +98,7 @@ function IncomingBanner() {
       icon="sos"
       tone="danger"
       title={t('sos.incoming.alarm', { count: activeCount })}
-      detail={formatSosSummary(firstMessage, fix, units)}
+      detail={formatSosSummary(firstMessage, origin, units)}
       onPress={openMessages}
     />
   ) : (

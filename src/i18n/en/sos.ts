@@ -133,7 +133,7 @@ export const sos = {
     },
     safeMessage: 'They cancelled their SOS {{age}}.',
     expiredMessage:
-      'They did not cancel this SOS, so they may still need help.',
+      'This phone has not heard that they are safe, so they may still need help.',
     unverified: 'Unverified',
     unverifiedMessage:
       'This message was damaged or altered on its way. Any part of it may be wrong, and it is not passed on.',

@@ -81,7 +81,7 @@ export function IncomingSosScreen({
       ) : null}
       {state !== 'safe' && (
         <>
-          <DirectionCard sos={sos} />
+          <DirectionCard sos={sos} now={now} />
           <ShowOnMapButton sos={sos} />
           <EmergencyCallButton variant="dangerSecondary" />
           <AppText variant="secondary" color="mutedText" align="center">

@@ -133,7 +133,11 @@ export class MeshService {
         ({ record, ttl, isAcknowledged }) =>
           ttl > 0 && !(record.type === 'safe' && isAcknowledged),
       );
-    if (messages.some(isOwnMessage)) {
+    if (
+      messages.some(
+        message => isOwnMessage(message) && message.record.type !== 'safe',
+      )
+    ) {
       return 'urgent';
     }
     return messages.length > 0 ? 'continuous' : 'idle';

@@ -210,30 +210,26 @@ export class Broadcast {
   }
 
   private scheduleRepeat(): void {
-    this.cancelRepeat = this.dependencies.scope.setTimer(
-      () => this.repeatBroadcast(),
+    const { device, scope } = this.dependencies;
+    const startTime = device.clock.getMonotonicTime();
+    // The timer fires late in a suspended app, so the elapsed time is measured.
+    this.cancelRepeat = scope.setTimer(
+      () => this.repeatBroadcast(device.clock.getMonotonicTime() - startTime),
       REPEAT_INTERVAL_MS,
     );
   }
 
-  private repeatBroadcast(): void {
+  private repeatBroadcast(elapsedMs: number): void {
     const remainingBroadcastMs = Math.max(
       0,
-      this.state.remainingBroadcastMs - REPEAT_INTERVAL_MS,
+      this.state.remainingBroadcastMs - elapsedMs,
     );
-    // Timers stall in a suspended app, so the revision's age also triggers a renewal.
-    const isStale =
-      this.dependencies.device.clock.getTime() - this.state.signedAt >=
-      BROADCAST_DURATION_MS;
-    const hasEnded = remainingBroadcastMs === 0 || isStale;
-    if (hasEnded && this.state.shouldKeepSending) {
+    if (remainingBroadcastMs === 0 && this.state.shouldKeepSending) {
       this.renewBroadcast();
       return;
     }
-    this.updateState({
-      remainingBroadcastMs: hasEnded ? 0 : remainingBroadcastMs,
-    });
-    if (!hasEnded) {
+    this.updateState({ remainingBroadcastMs });
+    if (remainingBroadcastMs > 0) {
       this.dependencies.mesh.node.repeatOffer(this.identity.tag);
       this.scheduleRepeat();
       if (!this.state.fix) {

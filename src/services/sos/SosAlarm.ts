@@ -4,6 +4,7 @@ import type { Destination } from '../../models/destination';
 import {
   isIncomingSosActive,
   isOutgoingSosActive,
+  selectOrigin,
   type IncomingSos,
 } from '../../models/sos';
 import type { Dependencies } from '../app/services';
@@ -88,7 +89,7 @@ export class SosAlarm {
         title: t('sos.incoming.alarm', { count: activeCount }),
         body: formatSosSummary(
           message,
-          location.store.getState().fix,
+          selectOrigin(location.store.getState().fix, device.clock.getTime()),
           settings.store.getState().units,
         ),
         destination,
