@@ -1,29 +1,18 @@
 import CompassHeading from 'react-native-compass-heading';
 import type { Compass } from '../device/compass';
+import { shareSubscription } from './shareSubscription';
 
 const MIN_CHANGE_DEGREES = 3;
 
-// The library holds a single callback.
-const listeners = new Set<(headingDegrees: number) => void>();
-
-function handleHeading({ heading }: { heading: number }): void {
-  listeners.forEach(listener => listener(heading));
-}
-
 export const compass: Compass = {
-  subscribeToHeading(listener) {
-    listeners.add(listener);
-    if (listeners.size === 1) {
-      // Rejects without a magnetometer, which callers see as the absence of headings.
-      Promise.allSettled([
-        CompassHeading.start(MIN_CHANGE_DEGREES, handleHeading),
-      ]);
-    }
-    return () => {
-      listeners.delete(listener);
-      if (listeners.size === 0) {
-        Promise.allSettled([CompassHeading.stop()]);
-      }
-    };
-  },
+  // The library holds a single callback.
+  subscribeToHeading: shareSubscription<number>(listener => {
+    // Callers see a failed start, or a missing magnetometer, as the absence of headings.
+    Promise.allSettled([
+      CompassHeading.start(MIN_CHANGE_DEGREES, (event: { heading: number }) =>
+        listener(event.heading),
+      ),
+    ]);
+    return () => Promise.allSettled([CompassHeading.stop()]);
+  }),
 };

@@ -3,10 +3,13 @@ import NativeGeolocation, {
 } from '@react-native-community/geolocation';
 import { PermissionsAndroid, Platform } from 'react-native';
 import type { Geolocation } from '../device/geolocation';
+import type { Unsubscribe } from '../device/subscription';
 import type { LocationFix } from '../models/location';
+import { shareSubscription } from './shareSubscription';
 
 const MAX_CACHED_FIX_AGE_MS = 10_000;
 const WATCH_DISTANCE_METERS = 5;
+const NETWORK_PROVIDER_TIMEOUT_FRACTION = 0.125;
 
 NativeGeolocation.setRNConfiguration({
   skipPermissionRequests: true,
@@ -33,34 +36,50 @@ async function canUseGps(): Promise<boolean> {
   );
 }
 
+function requestPosition(
+  enableHighAccuracy: boolean,
+  timeoutMs: number,
+): Promise<LocationFix | null> {
+  return new Promise(resolve =>
+    NativeGeolocation.getCurrentPosition(
+      position => resolve(convertToFix(position)),
+      () => resolve(null),
+      {
+        enableHighAccuracy,
+        timeout: timeoutMs,
+        maximumAge: MAX_CACHED_FIX_AGE_MS,
+      },
+    ),
+  );
+}
+
+function watchPosition(listener: (fix: LocationFix) => void): Unsubscribe {
+  const watchIdPromise = canUseGps().then(enableHighAccuracy =>
+    NativeGeolocation.watchPosition(
+      position => listener(convertToFix(position)),
+      undefined,
+      {
+        enableHighAccuracy,
+        maximumAge: MAX_CACHED_FIX_AGE_MS,
+        distanceFilter: WATCH_DISTANCE_METERS,
+      },
+    ),
+  );
+  return () =>
+    watchIdPromise.then(watchId => NativeGeolocation.clearWatch(watchId));
+}
+
 export const geolocation: Geolocation = {
   async requestFix(timeoutMs) {
-    const enableHighAccuracy = await canUseGps();
-    return new Promise(resolve =>
-      NativeGeolocation.getCurrentPosition(
-        position => resolve(convertToFix(position)),
-        () => resolve(null),
-        {
-          enableHighAccuracy,
-          timeout: timeoutMs,
-          maximumAge: MAX_CACHED_FIX_AGE_MS,
-        },
-      ),
-    );
+    const isGpsAllowed = await canUseGps();
+    if (Platform.OS !== 'android' || !isGpsAllowed) {
+      return requestPosition(isGpsAllowed, timeoutMs);
+    }
+    // On Android, high accuracy selects the GPS provider alone, which has no fix indoors.
+    const networkTimeoutMs = timeoutMs * NETWORK_PROVIDER_TIMEOUT_FRACTION;
+    const gpsFix = await requestPosition(true, timeoutMs - networkTimeoutMs);
+    return gpsFix ?? requestPosition(false, networkTimeoutMs);
   },
-  subscribeToFixes(listener) {
-    const watchIdPromise = canUseGps().then(enableHighAccuracy =>
-      NativeGeolocation.watchPosition(
-        position => listener(convertToFix(position)),
-        undefined,
-        {
-          enableHighAccuracy,
-          maximumAge: MAX_CACHED_FIX_AGE_MS,
-          distanceFilter: WATCH_DISTANCE_METERS,
-        },
-      ),
-    );
-    return () =>
-      watchIdPromise.then(watchId => NativeGeolocation.clearWatch(watchId));
-  },
+  // The library derives a watch id from the watch count, so overlapping watches can share an id.
+  subscribeToFixes: shareSubscription(watchPosition),
 };
