@@ -52,20 +52,27 @@ function combineStatuses(
   return statuses.includes('denied') ? 'denied' : 'blocked';
 }
 
+async function checkPermission(
+  name: PermissionName,
+): Promise<PermissionStatus> {
+  const statuses =
+    name === 'notifications'
+      ? [(await checkNotifications()).status]
+      : Object.values(await checkMultiple(SYSTEM_PERMISSIONS[name]));
+  return combineStatuses(name, statuses);
+}
+
 export const permissions: Permissions = {
-  async checkPermission(name) {
-    const statuses =
-      name === 'notifications'
-        ? [(await checkNotifications()).status]
-        : Object.values(await checkMultiple(SYSTEM_PERMISSIONS[name]));
-    return combineStatuses(name, statuses);
-  },
+  checkPermission,
   async requestPermission(name) {
     const statuses =
       name === 'notifications'
         ? [(await requestNotifications(['alert', 'sound'])).status]
         : Object.values(await requestMultiple(SYSTEM_PERMISSIONS[name]));
-    return combineStatuses(name, statuses);
+    // While Bluetooth is off, an iOS request reports 'unavailable' even when the user allowed it.
+    return statuses.includes('unavailable')
+      ? checkPermission(name)
+      : combineStatuses(name, statuses);
   },
   openSystemSettings: () => openSettings('application'),
 };
