@@ -6,21 +6,28 @@ import notifee, {
 } from '@notifee/react-native';
 import escapeHtml from 'escape-html';
 import { Platform } from 'react-native';
+import { systemClock } from '../device/clock';
 import type { Notifications } from '../device/notifications';
 import { t } from '../i18n';
-import { destinationSchema, type Destination } from '../models/destination';
+import { createPressEmitter } from './pressEmitter';
 
-const pressListeners = new Set<(destination: Destination) => void>();
+const presses = createPressEmitter(systemClock);
 
 async function handleEvent({ type, detail }: Event): Promise<void> {
-  const destination = destinationSchema.safeParse(detail.notification?.data);
-  if (type === EventType.PRESS && destination.success) {
-    pressListeners.forEach(listener => listener(destination.data));
+  if (type === EventType.PRESS && detail.notification) {
+    presses.emitPress(detail.notification);
   }
 }
 
 notifee.onForegroundEvent(handleEvent);
 notifee.onBackgroundEvent(handleEvent);
+
+// Notifee drops a foreground event that precedes the JavaScript runtime on Android; iOS queues it.
+if (Platform.OS === 'android') {
+  notifee
+    .getInitialNotification()
+    .then(launch => launch && presses.emitPress(launch.notification));
+}
 
 // Notifee renders a title and body as HTML on Android.
 function escapeText(text: string): string {
@@ -52,8 +59,5 @@ export const notifications: Notifications = {
   },
   cancelNotification: id => notifee.cancelNotification(id),
   cancelAllNotifications: () => notifee.cancelAllNotifications(),
-  subscribeToPresses(listener) {
-    pressListeners.add(listener);
-    return () => pressListeners.delete(listener);
-  },
+  subscribeToPresses: presses.subscribeToPresses,
 };
