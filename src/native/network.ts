@@ -4,6 +4,8 @@ import type { HttpRequest, HttpResponse, Network } from '../device/network';
 import { prepareWritablePath } from './fileSystem';
 
 const PROGRESS_INTERVAL_MS = 250;
+// The library's defaults of 5 s and 15 s would expire before the caller's idle timeout.
+const SOCKET_TIMEOUT_MS = 60_000;
 
 // By default NetInfo polls a Google server on iOS.
 NetInfo.configure({ reachabilityShouldRun: () => false });
@@ -58,6 +60,8 @@ async function downloadToFile(
       toFile,
       headers: request.headers,
       cacheable: false,
+      connectionTimeout: SOCKET_TIMEOUT_MS,
+      readTimeout: SOCKET_TIMEOUT_MS,
       progressInterval: PROGRESS_INTERVAL_MS,
       begin: () => request.onProgress(0),
       progress: event => request.onProgress(event.bytesWritten),
