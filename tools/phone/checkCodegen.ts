@@ -5,23 +5,35 @@ import { join, resolve } from 'node:path';
 const CODEGEN_PATH = resolve(
   'node_modules/react-native/scripts/generate-codegen-artifacts.js',
 );
+// Unlike the Gradle task, the script ignores codegenConfig.android.javaPackageName.
+const JAVA_SPEC_DIRECTORY =
+  'android/app/build/generated/source/codegen/java/com/facebook/fbreact/specs';
+const KOTLIN_DIRECTORY = 'android/app/src/main/java/app/holdfast';
 const IMPLEMENTATIONS = [
   {
     platform: 'android',
-    // Unlike the Gradle task, this script ignores codegenConfig.android.javaPackageName.
-    specPath:
-      'android/app/build/generated/source/codegen/java/com/facebook/fbreact/specs/NativeBlePeripheralSpec.java',
-    specPattern: /(?<=public abstract void )\w+/g,
-    sourcePath:
-      'android/app/src/main/java/app/holdfast/bleperipheral/BlePeripheralModule.kt',
+    specPaths: [
+      `${JAVA_SPEC_DIRECTORY}/NativeBlePeripheralSpec.java`,
+      `${JAVA_SPEC_DIRECTORY}/NativeDeviceClockSpec.java`,
+    ],
+    specPattern: /(?<=public abstract \w+ )\w+(?=\()/g,
+    sourcePaths: [
+      `${KOTLIN_DIRECTORY}/bleperipheral/BlePeripheralModule.kt`,
+      `${KOTLIN_DIRECTORY}/DeviceClockModule.kt`,
+    ],
     sourcePattern: /(?<=override fun )\w+/g,
   },
   {
     platform: 'ios',
-    specPath: 'build/generated/ios/ReactCodegen/HoldfastSpecs/HoldfastSpecs.h',
-    specPattern: /- \(void\)(?!emitOn|setEventEmitterCallback)[^;]+/g,
-    sourcePath: 'ios/Holdfast/RCTBlePeripheral.mm',
-    sourcePattern: /- \(void\)[^{]+(?= \{)/g,
+    specPaths: [
+      'build/generated/ios/ReactCodegen/HoldfastSpecs/HoldfastSpecs.h',
+    ],
+    specPattern: /- \([\w *]+\)(?!emitOn|setEventEmitterCallback)[^;]+/g,
+    sourcePaths: [
+      'ios/Holdfast/RCTBlePeripheral.mm',
+      'ios/Holdfast/RCTDeviceClock.mm',
+    ],
+    sourcePattern: /- \([\w *]+\)[^{]+(?= \{)/g,
   },
 ];
 
@@ -35,13 +47,13 @@ function listMethods(path: string, pattern: RegExp): string[] {
   return methods;
 }
 
-/** Runs codegen for the app and its libraries, and compares our module with the generated spec. */
+/** Runs codegen for the app and its libraries, and compares our modules with the generated specs. */
 export function checkCodegen(projectRoot: string): void {
   for (const {
     platform,
-    specPath,
+    specPaths,
     specPattern,
-    sourcePath,
+    sourcePaths,
     sourcePattern,
   } of IMPLEMENTATIONS) {
     execFileSync(
@@ -56,14 +68,15 @@ export function checkCodegen(projectRoot: string): void {
       ],
       { cwd: projectRoot },
     );
-    const implementedMethods = listMethods(sourcePath, sourcePattern);
-    const missingMethods = listMethods(
-      join(projectRoot, specPath),
-      specPattern,
-    ).filter(method => !implementedMethods.includes(method));
+    const implementedMethods = sourcePaths.flatMap(path =>
+      listMethods(path, sourcePattern),
+    );
+    const missingMethods = specPaths
+      .flatMap(path => listMethods(join(projectRoot, path), specPattern))
+      .filter(method => !implementedMethods.includes(method));
     if (missingMethods.length > 0) {
       throw new Error(
-        `${sourcePath} does not implement: ${missingMethods.join(', ')}`,
+        `The ${platform} modules do not implement: ${missingMethods.join(', ')}`,
       );
     }
     console.log(`codegen: ${platform} implements every generated method`);
