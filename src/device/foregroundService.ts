@@ -3,6 +3,8 @@ export interface ForegroundServiceOptions {
   body: string;
   /** Allows fixes while the phone is locked. Requires the location permission. */
   usesLocation: boolean;
+  /** Otherwise timers pause whenever the CPU of a locked phone is suspended. */
+  keepsCpuAwake: boolean;
 }
 
 /** Keeps the Android process and its timers running. Does nothing on iOS. */

@@ -6,7 +6,7 @@ import BackgroundFetch from 'react-native-background-fetch';
 import QuickCrypto from 'react-native-quick-crypto';
 import { TileMapView } from '../components/map/tileView/TileMapView';
 import type { Device } from '../device';
-import { systemClock } from '../device/clock';
+import { createClock } from './clock';
 import { compass } from './compass';
 import { createBackgroundFetch } from './backgroundFetch';
 import { createCryptography } from './cryptography';
@@ -21,6 +21,7 @@ import { network } from './network';
 import { notifications } from './notifications';
 import { permissions } from './permissions';
 import { radio } from './radio';
+import NativeDeviceClock from './specs/NativeDeviceClock';
 import { createSpeechOutput } from './speechOutput';
 import { createSpeechRecognition } from './speechRecognition';
 import { system } from './system';
@@ -31,7 +32,7 @@ export function createPhoneDevice(
   return {
     ...buildOutput,
     backgroundFetch: createBackgroundFetch(BackgroundFetch),
-    clock: systemClock,
+    clock: createClock(NativeDeviceClock),
     compass,
     cryptography: createCryptography(QuickCrypto),
     databaseDriver,

@@ -5,6 +5,7 @@ import notifee, {
 import { Platform } from 'react-native';
 import type { ForegroundService } from '../device/foregroundService';
 import { t } from '../i18n';
+import NativeDeviceClock from './specs/NativeDeviceClock';
 
 const NOTIFICATION_ID = 'relay';
 const {
@@ -12,14 +13,22 @@ const {
   FOREGROUND_SERVICE_TYPE_LOCATION: LOCATION_TYPE,
 } = AndroidForegroundServiceType;
 
-// React Native runs timers in the background only while a headless task is pending.
-notifee.registerForegroundService(() => new Promise(() => {}));
+let finishHeadlessTask: (() => void) | undefined;
+
+// React Native polls its timers in the background, every frame, while a headless task is pending.
+notifee.registerForegroundService(
+  () =>
+    new Promise(resolve => {
+      finishHeadlessTask = resolve;
+    }),
+);
 
 export const foregroundService: ForegroundService = {
-  async startService({ title, body, usesLocation }) {
+  async startService({ title, body, usesLocation, keepsCpuAwake }) {
     if (Platform.OS !== 'android') {
       return;
     }
+    NativeDeviceClock.setCpuAwake(keepsCpuAwake);
     const channelId = await notifee.createChannel({
       id: NOTIFICATION_ID,
       name: t('common.notificationChannels.relay'),
@@ -41,5 +50,9 @@ export const foregroundService: ForegroundService = {
       },
     });
   },
-  stopService: () => notifee.stopForegroundService(),
+  async stopService() {
+    NativeDeviceClock.setCpuAwake(false);
+    finishHeadlessTask?.();
+    await notifee.stopForegroundService();
+  },
 };

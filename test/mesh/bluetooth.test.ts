@@ -133,6 +133,7 @@ describe('with background relaying off', () => {
       title: 'Sending SOS',
       body: 'Nobody has received it yet.',
       usesLocation: true,
+      keepsCpuAwake: true,
     });
   });
 });

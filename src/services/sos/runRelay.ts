@@ -46,11 +46,13 @@ function getServiceOptions(
         title: formatOutgoingTitle(outgoing),
         body: formatOutgoingDetail(outgoing),
         usesLocation,
+        keepsCpuAwake: outgoing.phase === 'broadcasting',
       }
     : {
         title: t(`sos.service.${status}.title`),
         body: t(`sos.service.${status}.body`),
         usesLocation,
+        keepsCpuAwake: false,
       };
 }
 
