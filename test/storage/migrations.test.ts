@@ -22,8 +22,11 @@ test.each(TABLES)(
   'the migrations create the declared columns of $name',
   async ({ name, columns }) => {
     const connection = await openDatabaseAtVersion(MIGRATIONS.length);
+    // A sole INTEGER PRIMARY KEY is the rowid, which is never null even without NOT NULL.
     const rows = await connection.executeSql(
-      'SELECT name, lower(type), "notnull" FROM pragma_table_info(?)',
+      `SELECT name, lower(type),
+        "notnull" OR (pk = 1 AND type = 'INTEGER' AND max(pk) OVER () = 1)
+      FROM pragma_table_info(?)`,
       [name],
     );
 
