@@ -1,3 +1,5 @@
+import type { AgeGroup } from './guide';
+
 export const MAX_QUESTION_LENGTH = 500;
 
 /** Keeps a copy of the quoted section, so it outlives an update or deletion of its guide. */
@@ -11,9 +13,29 @@ export interface Citation {
   sourceUrl: string;
 }
 
+/** A checked sentence of the language model's short answer. */
+export interface SummarySentence {
+  text: string;
+  /** The cited section's opening paragraph, which says who and what it is for. */
+  audience: string | null;
+  /** Index into the message's `citations`. */
+  citationIndex: number;
+}
+
+export interface AnswerDetails {
+  kind: 'answer';
+  isMedical: boolean;
+  /** The question together with the context that it followed up. */
+  resolvedQuestion: string;
+  otherAgeGroups: AgeGroup[];
+  runnerUpGuides: { id: string; title: string }[];
+  summary: SummarySentence[];
+}
+
 export type ReplyDetails =
-  | { kind: 'answer'; isMedical: boolean }
+  | AnswerDetails
   | { kind: 'noPacks' }
+  | { kind: 'searchFailed' }
   | { kind: 'noGuidance'; relatedPackIds: string[] };
 
 export interface ChatMessage {
@@ -25,3 +47,8 @@ export interface ChatMessage {
   details: ReplyDetails | null;
   createdAt: number;
 }
+
+export type MessageContent = Pick<
+  ChatMessage,
+  'text' | 'citations' | 'details'
+>;

@@ -13,6 +13,7 @@ import { HEADER_OPTIONS } from './headerOptions';
 import { alertRoutes } from './routes/alertRoutes';
 import { cardRoutes } from './routes/cardRoutes';
 import { guideRoutes } from './routes/guideRoutes';
+import { languageModelRoutes } from './routes/languageModelRoutes';
 import { mapRoutes } from './routes/mapRoutes';
 import { sosRoutes } from './routes/sosRoutes';
 import { Stack } from './Stack';
@@ -70,6 +71,7 @@ export function RootNavigator() {
         {alertRoutes}
         {cardRoutes}
         {guideRoutes}
+        {languageModelRoutes}
         {mapRoutes}
         {sosRoutes}
       </Stack.Navigator>

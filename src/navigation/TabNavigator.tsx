@@ -2,6 +2,7 @@ import {
   createBottomTabNavigator,
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
+import { ClearChatButton } from '../components/assistant/ClearChatButton';
 import { ConnectivityBadge } from '../components/home/ConnectivityBadge';
 import { SosBanners } from '../components/sos/SosBanners';
 import { t } from '../i18n';
@@ -11,6 +12,7 @@ import { LibraryScreen } from '../screens/guides/LibraryScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { MapScreen } from '../screens/map/MapScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { useIsStorageOpen } from '../stores/appStore';
 import { HEADER_OPTIONS } from './headerOptions';
 import { renderStorageLayout } from './layouts';
 import { TabBar, TABS } from './TabBar';
@@ -25,8 +27,10 @@ const renderTabBar = (props: BottomTabBarProps) => (
   </>
 );
 const renderConnectivityBadge = () => <ConnectivityBadge />;
+const renderClearChatButton = () => <ClearChatButton />;
 
 export function TabNavigator() {
+  const isStorageOpen = useIsStorageOpen();
   return (
     <Tab.Navigator
       tabBar={renderTabBar}
@@ -46,6 +50,9 @@ export function TabNavigator() {
       <Tab.Screen
         name="Assistant"
         component={AssistantScreen}
+        options={{
+          headerRight: isStorageOpen ? renderClearChatButton : undefined,
+        }}
         layout={renderStorageLayout}
       />
       <Tab.Screen

@@ -3,12 +3,13 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { AlertRouteParams } from './routes/alertRoutes';
 import type { CardRouteParams } from './routes/cardRoutes';
 import type { GuideRouteParams } from './routes/guideRoutes';
+import type { LanguageModelRouteParams } from './routes/languageModelRoutes';
 import type { MapRouteParams, MapTabParams } from './routes/mapRoutes';
 import type { SosRouteParams } from './routes/sosRoutes';
 
 export type TabParams = {
   Home: undefined;
-  Assistant: undefined;
+  Assistant: { shouldListen: boolean } | undefined;
   Guides: undefined;
   Map: MapTabParams | undefined;
   Alerts: undefined;
@@ -18,6 +19,7 @@ export type TabParams = {
 export type StackParams = AlertRouteParams &
   CardRouteParams &
   GuideRouteParams &
+  LanguageModelRouteParams &
   MapRouteParams &
   SosRouteParams & {
     Onboarding: undefined;

@@ -20,6 +20,11 @@ function getNavigationAction(destination: Destination): NavigationAction {
       return CommonActions.navigate('SosStatus');
     case 'alert':
       return StackActions.push('AlertDetail', { alertKey: destination.id });
+    case 'voiceQuestion':
+      return StackActions.popTo('Tabs', {
+        screen: 'Assistant',
+        params: { shouldListen: true },
+      });
     default:
       return StackActions.popTo('Tabs', { screen: 'Home' });
   }

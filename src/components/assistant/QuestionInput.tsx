@@ -2,9 +2,13 @@ import { useState } from 'react';
 import { Keyboard, TextInput, View } from 'react-native';
 import { t } from '../../i18n';
 import { MAX_QUESTION_LENGTH } from '../../models/chat';
+import { useServices } from '../../stores/appStore';
+import { useAskByVoice, useVoiceStore } from '../../stores/voiceStore';
 import { createStyles, MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../theme';
 import { AppText } from '../common/AppText';
 import { IconButton } from '../common/IconButton';
+import { ReplyStatus } from './ReplyStatus';
+import { ListeningControls, VoiceFailureNotice } from './VoiceControls';
 
 export function QuestionInput({
   onSubmit,
@@ -12,6 +16,9 @@ export function QuestionInput({
   onSubmit(question: string): void;
 }) {
   const styles = useStyles();
+  const { voice } = useServices();
+  const askByVoice = useAskByVoice();
+  const isListening = useVoiceStore(state => state.isListening);
   const [text, setText] = useState('');
   const question = text.trim();
   const isTooLong = question.length > MAX_QUESTION_LENGTH;
@@ -23,8 +30,21 @@ export function QuestionInput({
       onSubmit(question);
     }
   };
+  const changeText = (value: string) => {
+    voice.cancelListening();
+    setText(value);
+  };
+  if (isListening) {
+    return (
+      <View style={[styles.bar, styles.row]}>
+        <ListeningControls />
+      </View>
+    );
+  }
   return (
     <View style={styles.bar}>
+      <ReplyStatus />
+      <VoiceFailureNotice />
       {isTooLong && (
         <AppText variant="secondary" tone="danger" role="alert">
           {t('assistant.tooLong', { limit: MAX_QUESTION_LENGTH })}
@@ -36,10 +56,15 @@ export function QuestionInput({
           placeholder={t('assistant.questionPlaceholder')}
           placeholderTextColor={styles.placeholder.color}
           value={text}
-          onChangeText={setText}
+          onChangeText={changeText}
           onSubmitEditing={submitQuestion}
           enterKeyHint="send"
           style={styles.input}
+        />
+        <IconButton
+          icon="mic"
+          label={t('assistant.voice.start')}
+          onPress={askByVoice}
         />
         <IconButton
           variant="primary"

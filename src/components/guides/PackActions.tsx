@@ -6,14 +6,8 @@ import { showToastOnFailure } from '../../stores/toastStore';
 import { AppText } from '../common/AppText';
 import type { ButtonProps } from '../common/Button';
 import { ButtonRow } from '../common/ButtonRow';
-import { Notice } from '../common/Notice';
-import { ProgressBar } from '../common/ProgressBar';
-
-const TRANSFER_STATES: PackState[] = [
-  'downloading',
-  'waitingForNetwork',
-  'paused',
-];
+import { DownloadProgress } from '../downloads/DownloadProgress';
+import { createTransferButtons } from '../downloads/transferControls';
 
 /** "Download" when the pack can come from the catalog, and "Install" otherwise. */
 export function useInstallLabel(): string {
@@ -32,22 +26,11 @@ function usePackButtons({
   const { packs } = useServices();
   const installLabel = useInstallLabel();
   const installPack = () => showToastOnFailure(packs.installPack(id));
-  const pauseButton: ButtonProps = {
-    label: t('downloads.pause'),
-    icon: 'pause',
-    variant: 'secondary',
-    onPress: () => showToastOnFailure(packs.pauseDownload(id)),
-  };
-  const resumeButton: ButtonProps = {
-    label: t('downloads.resume'),
-    icon: 'play-arrow',
-    onPress: () => showToastOnFailure(packs.resumeDownload(id)),
-  };
-  const cancelButton: ButtonProps = {
-    label: t('common.cancel'),
-    variant: 'secondary',
-    onPress: () => showToastOnFailure(packs.cancelDownload(id)),
-  };
+  const transferButtons = createTransferButtons({
+    pauseDownload: () => packs.pauseDownload(id),
+    resumeDownload: () => packs.resumeDownload(id),
+    cancelDownload: () => packs.cancelDownload(id),
+  });
   const bundledCopyButtons: ButtonProps[] =
     hasBundledCopy && installedAt === null
       ? [
@@ -62,9 +45,11 @@ function usePackButtons({
     available: [
       { label: installLabel, icon: 'download', onPress: installPack },
     ],
-    downloading: [pauseButton, cancelButton],
-    waitingForNetwork: [pauseButton, cancelButton, ...bundledCopyButtons],
-    paused: [resumeButton, cancelButton],
+    ...transferButtons,
+    waitingForNetwork: [
+      ...transferButtons.waitingForNetwork,
+      ...bundledCopyButtons,
+    ],
     installed: [],
     updateAvailable: [
       { label: t('guides.update'), icon: 'update', onPress: installPack },
@@ -85,16 +70,7 @@ export function PackActions({ pack }: { pack: KnowledgePack }) {
   }
   return (
     <>
-      {TRANSFER_STATES.includes(pack.state) && (
-        <ProgressBar label={pack.title} progress={pack.progress} />
-      )}
-      {pack.failure && (
-        <Notice
-          tone="danger"
-          icon="error-outline"
-          message={t(`downloads.failure.${pack.failure}`)}
-        />
-      )}
+      <DownloadProgress {...pack} />
       {pack.installedVersion !== null && (
         <AppText variant="secondary" tone="safe">
           {t('guides.olderVersionWorks', { version: pack.installedVersion })}

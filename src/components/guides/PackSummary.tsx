@@ -7,12 +7,15 @@ import { AppText } from '../common/AppText';
 import { Badge } from '../common/Badge';
 import type { IconName } from '../common/Icon';
 import { IconTile } from '../common/IconTile';
+import {
+  describeTransfer,
+  isTransferState,
+  TRANSFER_TONES,
+} from '../downloads/transferControls';
 
 export const PACK_STATE_TONES: Record<PackState, Tone> = {
   available: 'neutral',
-  downloading: 'info',
-  waitingForNetwork: 'warning',
-  paused: 'warning',
+  ...TRANSFER_TONES,
   installed: 'safe',
   updateAvailable: 'info',
   failed: 'danger',
@@ -36,12 +39,8 @@ export function describePackState({
   progress,
   installedAt,
 }: KnowledgePack): string {
-  if (
-    state === 'downloading' ||
-    state === 'waitingForNetwork' ||
-    state === 'paused'
-  ) {
-    return t(`downloads.${state}`, { percent: Math.floor(progress * 100) });
+  if (isTransferState(state)) {
+    return describeTransfer(state, progress);
   }
   return state === 'failed' && installedAt !== null
     ? t('guides.updateFailed')

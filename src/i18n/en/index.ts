@@ -5,6 +5,7 @@ import { common } from './common';
 import { downloads } from './downloads';
 import { guides } from './guides';
 import { home } from './home';
+import { languageModels } from './languageModels';
 import { map } from './map';
 import { onboarding } from './onboarding';
 import { permissions } from './permissions';
@@ -23,6 +24,7 @@ export const english = {
   downloads,
   guides,
   home,
+  languageModels,
   map,
   onboarding,
   permissions,

@@ -1,73 +1,74 @@
-import { useRef } from 'react';
-import { View, type LayoutChangeEvent, type ScrollView } from 'react-native';
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
+import { useStore } from 'zustand';
+import { EmptyChat } from '../../components/assistant/EmptyChat';
+import { getSpokenText } from '../../components/assistant/getSpokenText';
+import { MessageList } from '../../components/assistant/MessageList';
 import { QuestionInput } from '../../components/assistant/QuestionInput';
-import { ReplyContent } from '../../components/assistant/ReplyContent';
-import { AppText } from '../../components/common/AppText';
-import { Card } from '../../components/common/Card';
-import { EmptyState } from '../../components/common/EmptyState';
 import { KeyboardSafeView } from '../../components/common/KeyboardSafeView';
-import { Screen } from '../../components/common/Screen';
-import { t } from '../../i18n';
+import { LoadingState } from '../../components/common/LoadingState';
+import type { TabParams } from '../../navigation/types';
 import { useServices } from '../../stores/appStore';
 import { useAssistantStore } from '../../stores/assistantStore';
 import { showToastOnFailure } from '../../stores/toastStore';
-import { createStyles, RADIUS, SPACING } from '../../theme';
+import { useAskByVoice } from '../../stores/voiceStore';
 
-export function AssistantScreen() {
-  const styles = useStyles();
+type AssistantScreenProps = BottomTabScreenProps<TabParams, 'Assistant'>;
+
+/** Starts listening when the route asks for it, and closes the microphone on leaving the screen. */
+function useVoiceRoute({ route, navigation }: AssistantScreenProps): void {
+  const { voice, system } = useServices();
+  const askByVoice = useAskByVoice();
+  const isForeground = useStore(system.store, state => state.isForeground);
+  const shouldListen = route.params?.shouldListen;
+  useEffect(() => {
+    if (shouldListen && isForeground) {
+      navigation.setParams({ shouldListen: false });
+      askByVoice();
+    }
+  }, [shouldListen, isForeground, navigation, askByVoice]);
+  useFocusEffect(useCallback(() => () => voice.cancelListening(), [voice]));
+}
+
+function useReplyAnnouncements(): void {
   const { assistant } = useServices();
-  const messages = useAssistantStore(state => state.messages);
-  const scrollViewRef = useRef<ScrollView>(null);
-  const latestQuestion = messages.at(-2);
-  // The first step matters most, so the view moves to the question, not to the answer's end.
-  const scrollToQuestion = ({ nativeEvent }: LayoutChangeEvent) =>
-    scrollViewRef.current?.scrollTo({
-      y: nativeEvent.layout.y - SPACING.sm,
-      animated: false,
-    });
-  return (
-    <KeyboardSafeView>
-      <Screen ref={scrollViewRef}>
-        {messages.length === 0 && (
-          <EmptyState
-            icon="forum"
-            title={t('assistant.emptyTitle')}
-            message={t('assistant.emptyMessage')}
-          />
-        )}
-        {messages.map(message =>
-          message.role === 'user' ? (
-            <View
-              key={message.id}
-              style={styles.question}
-              onLayout={
-                message === latestQuestion ? scrollToQuestion : undefined
-              }
-            >
-              <AppText color="onPrimary">{message.text}</AppText>
-            </View>
-          ) : (
-            <Card key={message.id}>
-              <ReplyContent message={message} />
-            </Card>
-          ),
-        )}
-      </Screen>
-      <QuestionInput
-        onSubmit={question =>
-          showToastOnFailure(assistant.askQuestion(question))
+  useEffect(
+    () =>
+      assistant.store.subscribe((state, previousState) => {
+        const reply = state.messages.at(-1);
+        if (
+          reply &&
+          state.isLoaded &&
+          reply.id !== previousState.messages.at(-1)?.id
+        ) {
+          AccessibilityInfo.announceForAccessibility(getSpokenText(reply));
         }
-      />
-    </KeyboardSafeView>
+      }),
+    [assistant],
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
-  question: {
-    alignSelf: 'flex-end',
-    maxWidth: '85%',
-    padding: SPACING.md,
-    borderRadius: RADIUS.card,
-    backgroundColor: colors.primary,
-  },
-}));
+export function AssistantScreen(props: AssistantScreenProps) {
+  const { assistant } = useServices();
+  const isLoaded = useAssistantStore(state => state.isLoaded);
+  const messages = useAssistantStore(state => state.messages);
+  useVoiceRoute(props);
+  useReplyAnnouncements();
+  const askQuestion = (question: string) =>
+    showToastOnFailure(assistant.askQuestion(question));
+  if (!isLoaded) {
+    return <LoadingState />;
+  }
+  return (
+    <KeyboardSafeView>
+      {messages.length > 0 ? (
+        <MessageList messages={messages} />
+      ) : (
+        <EmptyChat onAsk={askQuestion} />
+      )}
+      <QuestionInput onSubmit={askQuestion} />
+    </KeyboardSafeView>
+  );
+}

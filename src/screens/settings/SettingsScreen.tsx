@@ -2,6 +2,7 @@ import { RegionOverrideRow } from '../../components/alerts/RegionOverrideRow';
 import { ListGroup } from '../../components/common/ListGroup';
 import { StorageFailureNotice } from '../../components/common/RequireStorage';
 import { Screen } from '../../components/common/Screen';
+import { ModelsRow } from '../../components/languageModels/ModelsRow';
 import { AnalyticsRow } from '../../components/settings/AnalyticsRow';
 import { PermissionRow } from '../../components/settings/PermissionRow';
 import { ThemePicker } from '../../components/settings/ThemePicker';
@@ -23,6 +24,11 @@ export function SettingsScreen() {
       {isStorageOpen && (
         <ListGroup title={t('alerts.title')}>
           <RegionOverrideRow />
+        </ListGroup>
+      )}
+      {isStorageOpen && (
+        <ListGroup title={t('common.tabs.assistant')}>
+          <ModelsRow />
         </ListGroup>
       )}
       <ListGroup title={t('settings.permissions')}>

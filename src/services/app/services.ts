@@ -36,7 +36,11 @@ export function createServices(core: CoreServices, storage: Storage): Services {
   const packs = new PackService({ ...base, downloads });
   const languageModels = new LanguageModelService({ ...base, downloads });
   const retrieval = new RetrievalService({ ...base, packs, languageModels });
-  const assistant = new AssistantService({ ...base, packs });
+  const assistant = new AssistantService({
+    ...base,
+    retrieval,
+    languageModels,
+  });
   const voice = new VoiceService(base);
   const regions = new RegionService(base);
   const tiles = new TileService({ ...base, regions });

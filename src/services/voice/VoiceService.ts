@@ -87,6 +87,7 @@ export class VoiceService {
       return 'noSpeech';
     }
     readAloud.stopPlayback();
+    device.system.triggerHaptic('light');
     this.store.setState({ ...IDLE_STATE, isListening: true });
     const finishListening = () => this.finishListening();
     let cancelTimer = scope.setTimer(finishListening, NO_SPEECH_TIMEOUT_MS);
