@@ -1,3 +1,4 @@
+import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { StatusBar, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import {
@@ -11,11 +12,14 @@ import type { Application } from './src/services/app/Application';
 import { ApplicationContext, useAppStore } from './src/stores/appStore';
 import { useSetting } from './src/stores/settingsStore';
 import { DARK_THEME, LIGHT_THEME, ThemeContext } from './src/theme';
+import { scrubError } from './src/utils/scrubError';
 
 function ThemedApp() {
   const systemScheme = useColorScheme();
   const preference = useSetting('theme');
+  const isLowBatteryMode = useSetting('isLowBatteryMode');
   const isDark =
+    isLowBatteryMode ||
     (preference === 'system' ? systemScheme : preference) === 'dark';
   const isLaunching = useAppStore(state => state.isLaunching);
   const generation = useAppStore(state => state.generation);
@@ -30,12 +34,19 @@ function ThemedApp() {
   );
 }
 
+/** React Native copies the message of an uncaught render error into the native crash. */
+function rethrowScrubbedError({ error }: FallbackProps): never {
+  throw scrubError(error);
+}
+
 export function App({ application }: { application: Application }) {
   return (
     <ApplicationContext value={application}>
       <GestureHandlerRootView>
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-          <ThemedApp />
+          <ErrorBoundary fallbackRender={rethrowScrubbedError}>
+            <ThemedApp />
+          </ErrorBoundary>
         </SafeAreaProvider>
       </GestureHandlerRootView>
     </ApplicationContext>

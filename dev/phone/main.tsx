@@ -3,20 +3,33 @@ import { createRoot } from 'react-dom/client';
 import { App } from '../../App';
 import bundledContentJson from '../../dist/bundledContent.json?raw';
 import { TileMapView } from '../../src/components/map/tileView/TileMapView';
+import type { CrashReporter } from '../../src/device/crashReporter';
 import { Application } from '../../src/services/app/Application';
 import { createStandInDevice } from '../standIns/createStandInDevice';
+import { browserDiagnostics } from './browserDiagnostics';
 import { connectToRadioMedium, connectToWorkbench } from './connectToWorkbench';
 import { createBrowserDisk } from './createBrowserDisk';
 import { createWasmModelRuntime } from './createWasmModelRuntime';
+import { enableTestCrashes } from './enableTestCrashes';
+
+declare global {
+  interface Window {
+    /** Browser tests set it before this module runs. */
+    crashReporter?: CrashReporter;
+  }
+}
 
 const phoneId = window.name;
+const phone = connectToWorkbench(phoneId);
 const disk = createBrowserDisk(phoneId);
 const modelsResponse = await fetch(
   '/services/models.holdfast.test/config.json',
 );
 const application = new Application(
   createStandInDevice({
-    phone: connectToWorkbench(phoneId),
+    phone,
+    crashReporter: window.crashReporter,
+    diagnostics: browserDiagnostics,
     radioMedium: connectToRadioMedium(),
     disk,
     models: await modelsResponse.json(),
@@ -27,6 +40,7 @@ const application = new Application(
   }),
 );
 application.openStorage();
+enableTestCrashes(phone, application);
 
 document.fonts.add(
   new FontFace('MaterialIcons-Regular', `url(${iconFontUrl})`),

@@ -35,6 +35,9 @@ export interface StandInOptions extends Pick<Device, 'bundledContent'> {
   clock?: Clock;
   /** Omitted where nothing renders, as in Node. */
   MapView?: Device['MapView'];
+  diagnostics?: Device['diagnostics'];
+  /** Defaults to the behavior of a build without a Firebase file. */
+  crashReporter?: Device['crashReporter'];
   models?: BuildConfig['models'];
   modelRuntime?: Device['modelRuntime'];
   /** Phones that share a medium can reach each other. */
@@ -57,8 +60,16 @@ export function createStandInDevice(options: StandInOptions): Device {
     bundledContent,
     clock,
     compass: createCompass(phone),
+    crashReporter: options.crashReporter ?? {
+      setEnabled: async () => {},
+      record: () => {},
+    },
     cryptography,
     databaseDriver: createDatabaseDriver(phone, disk),
+    diagnostics: options.diagnostics ?? {
+      logError: error => console.error(error),
+      subscribeToUncaughtErrors: () => () => {},
+    },
     fileSystem,
     foregroundService: createForegroundService(phone),
     geolocation: createGeolocation(phone, clock),

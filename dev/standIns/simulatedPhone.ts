@@ -36,6 +36,9 @@ export interface PhoneState {
   isForeground: boolean;
   /** Increase it to run a background fetch. */
   backgroundFetchCount: number;
+  /** Increase it to throw an uncaught error in the app. */
+  uncaughtErrorCount: number;
+  isHomeCrashing: boolean;
   isKeepAwake: boolean;
   hapticCount: number;
   hasOfflineVoice: boolean;
@@ -76,6 +79,8 @@ export function createSimulatedPhone(
     },
     isForeground: true,
     backgroundFetchCount: 0,
+    uncaughtErrorCount: 0,
+    isHomeCrashing: false,
     isKeepAwake: false,
     hapticCount: 0,
     hasOfflineVoice: true,

@@ -10,6 +10,7 @@ export function createSystem(phone: SimulatedPhone): System {
     openUrl: async url =>
       recordActivity(phone, url.startsWith('tel:') ? 'Dialled' : 'Opened', url),
     copyText: text => recordActivity(phone, 'Copied', text),
+    clearCaches: async () => {},
     triggerHaptic: () =>
       phone.setState(state => ({ hapticCount: state.hapticCount + 1 })),
     setKeepAwake: isKeepAwake => phone.setState({ isKeepAwake }),

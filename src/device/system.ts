@@ -12,6 +12,8 @@ export interface System {
   /** Rejects when no installed app handles `url`. */
   openUrl(url: string): Promise<void>;
   copyText(text: string): void;
+  /** Deletes whatever the system and libraries have cached for this app. */
+  clearCaches(): Promise<void>;
   triggerHaptic(strength: HapticStrength): void;
   setKeepAwake(isEnabled: boolean): void;
   /** Calls `listener` with the current state and then on every change. */

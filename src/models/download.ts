@@ -22,7 +22,7 @@ export type DownloadFailure =
   | 'installFailed';
 
 export type DownloadStatus =
-  | { name: 'running' | 'waitingForNetwork' | 'paused' }
+  | { name: 'running' | 'waitingForNetwork' | 'waitingForBattery' | 'paused' }
   | { name: 'failed'; failure: DownloadFailure };
 
 export interface Download {

@@ -31,6 +31,7 @@ export type ModelState =
   | 'available'
   | 'downloading'
   | 'waitingForNetwork'
+  | 'waitingForBattery'
   | 'paused'
   | 'failed'
   | 'installed'

@@ -46,6 +46,7 @@ export type PackState =
   | 'available'
   | 'downloading'
   | 'waitingForNetwork'
+  | 'waitingForBattery'
   | 'paused'
   | 'installed'
   | 'updateAvailable'

@@ -8,7 +8,6 @@ import { createCrashReporter, type CrashSdk } from './createCrashReporter';
 import { deleteIfExists } from './directories';
 import { fileSystem } from './fileSystem';
 import { network } from './network';
-import { removeErrorMessage } from './removeErrorMessage';
 
 // No SDK call deletes the current session's reports, or any report without starting the SDK.
 // The paths are from its FileStore.java and FIRCLSFileManager.m.
@@ -32,15 +31,6 @@ async function startSdk(): Promise<CrashSdk> {
     sendUnsentReports: () => library.sendUnsentReports(crashlytics),
     deleteUnsentReports: () => library.deleteUnsentReports(crashlytics),
   };
-}
-
-// React Native copies a fatal error's message into a native exception, which the SDK stores.
-// Handlers installed later wrap this one, so they still receive the original error.
-if (IS_SDK_LINKED && !__DEV__) {
-  const defaultHandler = ErrorUtils.getGlobalHandler();
-  ErrorUtils.setGlobalHandler((error, isFatal) =>
-    defaultHandler(removeErrorMessage(error), isFatal),
-  );
 }
 
 export const crashReporter: CrashReporter = IS_SDK_LINKED

@@ -6,11 +6,14 @@ import BackgroundFetch from 'react-native-background-fetch';
 import QuickCrypto from 'react-native-quick-crypto';
 import { TileMapView } from '../components/map/tileView/TileMapView';
 import type { Device } from '../device';
+import { getMapVendor } from '../models/mapVendor';
 import { createClock } from './clock';
 import { compass } from './compass';
 import { createBackgroundFetch } from './backgroundFetch';
+import { crashReporter } from './crashReporter';
 import { createCryptography } from './cryptography';
 import { databaseDriver } from './database';
+import { diagnostics } from './diagnostics';
 import { fileSystem } from './fileSystem';
 import { foregroundService } from './foregroundService';
 import { geolocation } from './geolocation';
@@ -34,17 +37,17 @@ export function createPhoneDevice(
     backgroundFetch: createBackgroundFetch(BackgroundFetch),
     clock: createClock(NativeDeviceClock),
     compass,
+    crashReporter,
     cryptography: createCryptography(QuickCrypto),
     databaseDriver,
+    diagnostics,
     fileSystem,
     foregroundService,
     geolocation,
     keystore,
-    // On Android, react-native-maps is Google Maps, which crashes without a key.
-    MapView:
-      system.platform === 'ios' || buildOutput.config.googleMapsApiKey
-        ? NativeMapView
-        : TileMapView,
+    MapView: getMapVendor(system.platform, buildOutput.config)
+      ? NativeMapView
+      : TileMapView,
     modelRuntime: createModelRuntime((path, options) =>
       initLlama({ ...options, model: fileSystem.getAbsolutePath(path) }),
     ),

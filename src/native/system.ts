@@ -1,3 +1,8 @@
+import {
+  CachesDirectoryPath,
+  readDir,
+  unlink,
+} from '@dr.pogodin/react-native-fs';
 import Clipboard from '@react-native-clipboard/clipboard';
 import {
   activateKeepAwake,
@@ -14,6 +19,10 @@ export const system: System = {
   getLanguageTags: () => getLocales().map(locale => locale.languageTag),
   openUrl: url => Linking.openURL(url),
   copyText: text => Clipboard.setString(text),
+  async clearCaches() {
+    const entries = await readDir(CachesDirectoryPath);
+    await Promise.all(entries.map(entry => unlink(entry.path)));
+  },
   triggerHaptic: strength =>
     trigger(strength === 'heavy' ? 'impactHeavy' : 'impactLight', {
       enableVibrateFallback: true,

@@ -3,21 +3,23 @@ import {
   NavigationContainer,
   useNavigationContainerRef,
 } from '@react-navigation/native';
-import { useMemo, useState } from 'react';
+import { useMemo, useState, type PropsWithChildren } from 'react';
+import type { FallbackProps } from 'react-error-boundary';
+import { CrashBoundary } from '../components/recovery/CrashBoundary';
 import { t } from '../i18n';
-import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
-import { useIsStorageOpen } from '../stores/appStore';
-import { useSetting } from '../stores/settingsStore';
+import { RecoveryScreen } from '../screens/recovery/RecoveryScreen';
 import { useTheme, type Theme } from '../theme';
 import { HEADER_OPTIONS } from './headerOptions';
+import { renderScreenLayout } from './layouts';
+import { RootScreen } from './RootScreen';
 import { alertRoutes } from './routes/alertRoutes';
 import { cardRoutes } from './routes/cardRoutes';
 import { guideRoutes } from './routes/guideRoutes';
 import { languageModelRoutes } from './routes/languageModelRoutes';
 import { mapRoutes } from './routes/mapRoutes';
+import { settingsRoutes } from './routes/settingsRoutes';
 import { sosRoutes } from './routes/sosRoutes';
 import { Stack } from './Stack';
-import { TabNavigator } from './TabNavigator';
 import type { StackParams } from './types';
 import { usePendingDestination } from './usePendingDestination';
 
@@ -39,12 +41,10 @@ function createNavigationTheme({ isDark, colors }: Theme) {
   };
 }
 
-export function RootNavigator() {
+/** `children` is the bottom screen of the stack. */
+function StackNavigator({ children }: PropsWithChildren) {
   const theme = useTheme();
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
-  const isOnboarded = useSetting('isOnboarded');
-  // Without storage the app cannot know, and Home matters more than first run.
-  const isFirstRun = useIsStorageOpen() && !isOnboarded;
   const navigationRef = useNavigationContainerRef<StackParams>();
   const [isReady, setIsReady] = useState(false);
   usePendingDestination(navigationRef, isReady);
@@ -54,27 +54,40 @@ export function RootNavigator() {
       theme={navigationTheme}
       onReady={() => setIsReady(true)}
     >
-      <Stack.Navigator screenOptions={HEADER_OPTIONS}>
-        {isFirstRun ? (
-          <Stack.Screen
-            name="Onboarding"
-            component={OnboardingScreen}
-            options={ROOT_SCREEN_OPTIONS}
-          />
-        ) : (
-          <Stack.Screen
-            name="Tabs"
-            component={TabNavigator}
-            options={ROOT_SCREEN_OPTIONS}
-          />
-        )}
+      <Stack.Navigator
+        screenOptions={HEADER_OPTIONS}
+        screenLayout={renderScreenLayout}
+      >
+        <Stack.Screen name="Tabs" options={ROOT_SCREEN_OPTIONS}>
+          {() => children}
+        </Stack.Screen>
         {alertRoutes}
         {cardRoutes}
         {guideRoutes}
         {languageModelRoutes}
         {mapRoutes}
+        {settingsRoutes}
         {sosRoutes}
       </Stack.Navigator>
     </NavigationContainer>
+  );
+}
+
+/** Replaces a navigator that crashed outside any screen, for example in a header. */
+function RecoveryNavigator(props: FallbackProps) {
+  return (
+    <StackNavigator>
+      <RecoveryScreen {...props} />
+    </StackNavigator>
+  );
+}
+
+export function RootNavigator() {
+  return (
+    <CrashBoundary FallbackComponent={RecoveryNavigator}>
+      <StackNavigator>
+        <RootScreen />
+      </StackNavigator>
+    </CrashBoundary>
   );
 }

@@ -14,7 +14,7 @@ import { MapScreen } from '../screens/map/MapScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { useIsStorageOpen } from '../stores/appStore';
 import { HEADER_OPTIONS } from './headerOptions';
-import { renderStorageLayout } from './layouts';
+import { renderScreenLayout, renderStorageLayout } from './layouts';
 import { TabBar, TABS } from './TabBar';
 import type { TabParams } from './types';
 
@@ -34,6 +34,7 @@ export function TabNavigator() {
   return (
     <Tab.Navigator
       tabBar={renderTabBar}
+      screenLayout={renderScreenLayout}
       screenOptions={({ route }) => ({
         ...HEADER_OPTIONS,
         title: TABS[route.name].label,

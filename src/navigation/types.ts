@@ -5,6 +5,7 @@ import type { CardRouteParams } from './routes/cardRoutes';
 import type { GuideRouteParams } from './routes/guideRoutes';
 import type { LanguageModelRouteParams } from './routes/languageModelRoutes';
 import type { MapRouteParams, MapTabParams } from './routes/mapRoutes';
+import type { SettingsRouteParams } from './routes/settingsRoutes';
 import type { SosRouteParams } from './routes/sosRoutes';
 
 export type TabParams = {
@@ -21,8 +22,8 @@ export type StackParams = AlertRouteParams &
   GuideRouteParams &
   LanguageModelRouteParams &
   MapRouteParams &
+  SettingsRouteParams &
   SosRouteParams & {
-    Onboarding: undefined;
     Tabs: NavigatorScreenParams<TabParams>;
   };
 

@@ -15,12 +15,15 @@ function throwKeystoreUnavailable(error: unknown): never {
   );
 }
 
-/** Replaces any existing keys. Call it only when no database exists. */
+export function deleteKeys({ keystore }: Device): Promise<void> {
+  return keystore.deleteAllSecrets().catch(throwKeystoreUnavailable);
+}
+
+/** Call it only when no database exists. */
 export async function generateKeys({
   keystore,
   cryptography,
 }: Device): Promise<void> {
-  await keystore.deleteAllSecrets().catch(throwKeystoreUnavailable);
   for (const name of KEY_NAMES) {
     const keyHex = convertToString(
       cryptography.getRandomBytes(KEY_LENGTH),

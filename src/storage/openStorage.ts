@@ -3,6 +3,7 @@ import type { FileSystem } from '../device/fileSystem';
 import { convertToString } from '../utils/bytes';
 import { Database } from './Database';
 import { EncryptedFiles } from './EncryptedFiles';
+import { eraseData } from './eraseData';
 import { generateKeys, readKeys } from './keys';
 import { migrateDatabase } from './migrateDatabase';
 import { MIGRATIONS } from './migrations';
@@ -44,8 +45,7 @@ async function openDatabase(
  */
 export async function openStorage(device: Device): Promise<Storage> {
   if (!(await device.databaseDriver.hasDatabase())) {
-    await device.databaseDriver.deleteDatabase();
-    await device.fileSystem.deletePath('');
+    await eraseData(device);
     await generateKeys(device);
   }
   const keys = await readKeys(device);

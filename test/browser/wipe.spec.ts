@@ -1,4 +1,5 @@
 import { expect, test } from './support/fixtures';
+import { addPhone, holdSos } from './support/sosActions';
 
 test('acceptance 12: a wipe and a restart show first run and empty libraries', async ({
   page,
@@ -20,4 +21,29 @@ test('acceptance 12: a wipe and a restart show first run and empty libraries', a
   await phone.openTab('Assistant');
   await expect(phone.getText('What is happening?')).toBeVisible();
   await expect(phone.getText('how to do CPR on my uncle')).toBeHidden();
+});
+
+test('a wipe during an SOS waits until “I’m safe” has been received', async ({
+  page,
+  phone,
+}) => {
+  await phone.completeFirstRun();
+  const receiver = await addPhone(page, 'B');
+  await holdSos(phone);
+  await expect(receiver.getText('Incoming SOS')).toBeVisible();
+  await receiver.setState({ isBluetoothOn: false });
+  await phone.goBack();
+  await phone.openTab('Settings');
+  await phone.tapButton('Wipe all data');
+  await phone.tapButton('Send “I’m safe” first');
+  await expect(
+    phone.getText('Nobody has received your “I’m safe”'),
+  ).toBeVisible();
+  await expect(phone.getButton('Wipe everything')).toBeHidden();
+
+  await receiver.setState({ isBluetoothOn: true });
+  await phone.tapButton('Wipe everything');
+
+  await expect(phone.getButton('Get started')).toBeVisible();
+  await expect(receiver.getText('The sender is safe')).toBeVisible();
 });

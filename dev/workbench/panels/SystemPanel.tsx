@@ -21,6 +21,11 @@ export function SystemPanel() {
         value={state.hasOfflineVoice}
         onChange={hasOfflineVoice => setState({ hasOfflineVoice })}
       />
+      <Toggle
+        label="Crash the Home screen"
+        value={state.isHomeCrashing}
+        onChange={isHomeCrashing => setState({ isHomeCrashing })}
+      />
       <Select
         label="Free space"
         value={state.freeBytes}
@@ -30,6 +35,13 @@ export function SystemPanel() {
       <div className="buttons">
         <button onClick={() => restartApp(phoneId)}>Restart app</button>
         <button onClick={() => setAppRunning(phoneId, false)}>Close app</button>
+        <button
+          onClick={() =>
+            setState({ uncaughtErrorCount: state.uncaughtErrorCount + 1 })
+          }
+        >
+          Test crash
+        </button>
       </div>
     </Panel>
   );

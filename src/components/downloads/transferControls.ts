@@ -6,6 +6,7 @@ import type { ButtonProps } from '../common/Button';
 export const TRANSFER_TONES = {
   downloading: 'info',
   waitingForNetwork: 'warning',
+  waitingForBattery: 'warning',
   paused: 'warning',
 } satisfies Record<string, Tone>;
 
@@ -47,6 +48,7 @@ export function createTransferButtons(
   return {
     downloading: [pauseButton, cancelButton],
     waitingForNetwork: [pauseButton, cancelButton],
+    waitingForBattery: [cancelButton],
     paused: [resumeButton, cancelButton],
   };
 }

@@ -3,6 +3,7 @@ export const downloads = {
   resume: 'Resume',
   downloading: 'Downloading {{percent}}%',
   waitingForNetwork: 'Waiting for signal at {{percent}}%',
+  waitingForBattery: 'Paused for low battery at {{percent}}%',
   paused: 'Paused at {{percent}}%',
   lowSpace: 'This phone has less than 500 MB free. Downloads may not fit.',
   failure: {

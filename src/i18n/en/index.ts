@@ -1,3 +1,4 @@
+import { about } from './about';
 import { alerts } from './alerts';
 import { assistant } from './assistant';
 import { cards } from './cards';
@@ -10,13 +11,18 @@ import { map } from './map';
 import { onboarding } from './onboarding';
 import { permissions } from './permissions';
 import { readAloud } from './readAloud';
+import { readiness } from './readiness';
+import { recovery } from './recovery';
 import { regions } from './regions';
 import { resources } from './resources';
 import { settings } from './settings';
 import { sos } from './sos';
 import { storage } from './storage';
+import { storageUse } from './storageUse';
+import { wipe } from './wipe';
 
 export const english = {
+  about,
   alerts,
   assistant,
   cards,
@@ -29,9 +35,13 @@ export const english = {
   onboarding,
   permissions,
   readAloud,
+  readiness,
+  recovery,
   regions,
   resources,
   settings,
   sos,
   storage,
+  storageUse,
+  wipe,
 };

@@ -1,15 +1,19 @@
 export const settings = {
+  emergency: 'In an emergency',
   appearance: 'Appearance',
   theme: { light: 'Light', dark: 'Dark', system: 'System' },
+  themeOverridden: 'The screen stays dark while low battery mode is on.',
+  unitsAndRegion: 'Units and region',
+  unitsTitle: 'Units',
+  units: { metric: 'Kilometres', imperial: 'Miles' },
   permissions: 'Permissions',
-  privacy: 'Privacy',
+  privacy: 'Privacy and data',
   analytics: 'Analytics',
   analyticsDescription: 'Send crash reports, and nothing else',
-  wipe: 'Wipe all data',
-  wipeDescription: 'Erase everything Holdfast has stored',
-  wipeTitle: 'Wipe all data?',
-  wipeMessage:
-    'Your guides, maps, questions, medical profile and settings will be erased from this phone. This cannot be undone.',
-  wipeConfirm: 'Wipe everything',
-  wipeFailed: 'Your data could not be wiped. Try again.',
+  lowBattery: {
+    title: 'Low battery mode',
+    description: 'Saves power. An SOS is never slowed.',
+    effects:
+      'The screen is dark, answers skip the language model, map and model downloads wait, and Holdfast looks for other phones less often.',
+  },
 };

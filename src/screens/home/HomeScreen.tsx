@@ -3,10 +3,13 @@ import { EmergencyCardGrid } from '../../components/cards/EmergencyCardGrid';
 import { ActionCard, ActionGrid } from '../../components/common/ActionCard';
 import { EmergencyCallButton } from '../../components/common/EmergencyCallButton';
 import { FigureCard } from '../../components/common/FigureCard';
+import { ListGroup } from '../../components/common/ListGroup';
 import { PermissionNotice } from '../../components/common/PermissionNotice';
 import { StorageFailureNotice } from '../../components/common/RequireStorage';
 import { Screen } from '../../components/common/Screen';
 import { NearestResourcesCard } from '../../components/map/NearestResourcesCard';
+import { ReadinessCard } from '../../components/readiness/ReadinessCard';
+import { LowBatteryRow } from '../../components/settings/LowBatteryRow';
 import { BluetoothNotice } from '../../components/sos/BluetoothNotice';
 import { HomeSos } from '../../components/sos/HomeSos';
 import { PhonesNearbyFigure } from '../../components/sos/PhonesNearbyFigure';
@@ -42,6 +45,10 @@ export function HomeScreen() {
       </ActionGrid>
       <BluetoothNotice />
       <EmergencyCardGrid />
+      <ReadinessCard />
+      <ListGroup>
+        <LowBatteryRow />
+      </ListGroup>
       <NearestResourcesCard />
       <PermissionNotice name="location" />
     </Screen>

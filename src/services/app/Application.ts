@@ -39,17 +39,22 @@ export class Application {
     return this.storageMutex.runExclusive(() => this.startServices());
   }
 
-  /** Deleting the database commits the wipe; opening storage then removes the files and keys. */
+  /** Deleting the database commits the wipe; opening storage then erases the rest. */
   wipeAllData(): Promise<void> {
     return this.storageMutex.runExclusive(async () => {
       try {
-        await this.stopServices();
+        // A database that fails to close must still be deleted.
+        await this.stopServices().catch(this.device.diagnostics.logError);
         await this.device.databaseDriver.deleteDatabase();
       } finally {
         this.store.setState(
           this.createInitialState(this.store.getState().generation + 1),
         );
         await this.startServices();
+      }
+      const { storageFailure } = this.store.getState();
+      if (storageFailure) {
+        throw new Error(`Wipe is incomplete: storageFailure=${storageFailure}`);
       }
     });
   }
@@ -61,7 +66,13 @@ export class Application {
   }
 
   private createInitialState(generation: number): ApplicationState {
-    const scope = new Scope(this.device.clock, error => console.error(error));
+    const scope = new Scope(this.device.clock, error => {
+      this.device.diagnostics.logError(error);
+      core.crashReports.recordError(error);
+    });
+    const core = createCoreServices(this.device, scope, {
+      isAfterWipe: generation > 0,
+    });
     scope.setTimer(
       () => this.store.setState({ isLaunching: false }),
       LAUNCH_TIMEOUT_MS,
@@ -69,7 +80,7 @@ export class Application {
     return {
       generation,
       isLaunching: true,
-      core: createCoreServices(this.device, scope),
+      core,
       services: null,
       storageFailure: null,
     };

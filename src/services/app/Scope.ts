@@ -51,9 +51,16 @@ export class Scope {
     }
   }
 
+  /** A cleanup that throws does not prevent the others. */
   close(): void {
     this.isOpen = false;
-    this.cleanups.forEach(cleanup => cleanup());
+    for (const cleanup of this.cleanups) {
+      try {
+        cleanup();
+      } catch (error) {
+        this.onError(error);
+      }
+    }
     this.cleanups.clear();
   }
 }

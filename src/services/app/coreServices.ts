@@ -3,6 +3,7 @@ import type { Storage } from '../../storage/openStorage';
 import { BluetoothService } from '../bluetooth/BluetoothService';
 import { MetronomeService } from '../cards/MetronomeService';
 import { TourniquetService } from '../cards/TourniquetService';
+import { CrashReportService } from '../crashReports/CrashReportService';
 import { LocationService } from '../location/LocationService';
 import { MeshService } from '../mesh/MeshService';
 import { NetworkService } from '../network/NetworkService';
@@ -14,6 +15,7 @@ import { SosService } from '../sos/SosService';
 import { watchLocationDuringSos } from '../sos/watchLocationDuringSos';
 import { ReadAloudService } from '../speech/ReadAloudService';
 import { SystemService } from '../system/SystemService';
+import { runAfterFirstRunOrSos } from './runAfterFirstRunOrSos';
 import type { Scope } from './Scope';
 
 /** Stage one: services that work before, and without, storage. */
@@ -22,6 +24,7 @@ export interface CoreServices {
   scope: Scope;
   system: SystemService;
   settings: SettingsService;
+  crashReports: CrashReportService;
   network: NetworkService;
   permissions: PermissionService;
   location: LocationService;
@@ -34,7 +37,11 @@ export interface CoreServices {
   readAloud: ReadAloudService;
 }
 
-export function createCoreServices(device: Device, scope: Scope): CoreServices {
+export function createCoreServices(
+  device: Device,
+  scope: Scope,
+  { isAfterWipe }: { isAfterWipe: boolean },
+): CoreServices {
   const system = new SystemService({ device, scope });
   const settings = new SettingsService({ device, scope });
   const network = new NetworkService({ device, scope });
@@ -59,7 +66,13 @@ export function createCoreServices(device: Device, scope: Scope): CoreServices {
   const mesh = new MeshService({ ...base, bluetooth });
   const sos = new SosService({ ...base, bluetooth, mesh });
   const incomingSos = new IncomingSosService({ ...base, mesh, sos });
-  runRelay({ ...base, bluetooth, mesh, sos });
+  const startRelay = () => runRelay({ ...base, bluetooth, mesh, sos });
+  if (isAfterWipe) {
+    // Permissions outlive a wipe, so neighbors would otherwise return the erased SOS at once.
+    runAfterFirstRunOrSos({ ...base, sos }, startRelay);
+  } else {
+    startRelay();
+  }
   watchLocationDuringSos({ ...base, sos });
   return {
     ...base,
@@ -67,6 +80,7 @@ export function createCoreServices(device: Device, scope: Scope): CoreServices {
     mesh,
     sos,
     incomingSos,
+    crashReports: new CrashReportService(base),
     metronome: new MetronomeService({ device, scope }),
     tourniquet: new TourniquetService({ device, scope }),
     readAloud: new ReadAloudService({ device, scope }),
@@ -78,6 +92,7 @@ export async function attachStorage(
   storage: Storage,
 ): Promise<void> {
   await core.settings.attachStorage(storage);
+  core.crashReports.subscribeToConsent();
   // In this order, so that no restored message raises an alarm as a new one.
   await core.sos.attachStorage(storage);
   await core.incomingSos.attachStorage(storage);

@@ -6,6 +6,7 @@ import { LanguageModelService } from '../languageModels/LanguageModelService';
 import { RegionService } from '../maps/RegionService';
 import { TileService } from '../maps/TileService';
 import { PackService } from '../packs/PackService';
+import { ReadinessService } from '../readiness/ReadinessService';
 import { ResourceService } from '../resources/ResourceService';
 import { RetrievalService } from '../retrieval/RetrievalService';
 import { VoiceService } from '../voice/VoiceService';
@@ -24,6 +25,7 @@ export interface Services extends CoreServices {
   tiles: TileService;
   resources: ResourceService;
   alerts: AlertService;
+  readiness: ReadinessService;
 }
 
 /** The constructor argument of a service: the named subset of the others. */
@@ -46,6 +48,13 @@ export function createServices(core: CoreServices, storage: Storage): Services {
   const tiles = new TileService({ ...base, regions });
   const resources = new ResourceService({ ...base, regions });
   const alerts = new AlertService({ ...base, regions });
+  const readiness = new ReadinessService({
+    ...base,
+    packs,
+    languageModels,
+    regions,
+    resources,
+  });
   return {
     ...base,
     downloads,
@@ -58,5 +67,6 @@ export function createServices(core: CoreServices, storage: Storage): Services {
     tiles,
     resources,
     alerts,
+    readiness,
   };
 }

@@ -19,6 +19,8 @@ import type { PartFile } from './partFile';
 import { transferFile } from './transferFile';
 
 export const LOW_SPACE_BYTES = 500_000_000;
+/** Low battery mode suspends larger files. No pack is this large. */
+const LARGE_FILE_BYTES = 5_000_000;
 
 export interface Installer<File extends PartFile = PartFile> {
   openPartFile(job: DownloadJob): File;
@@ -49,10 +51,10 @@ export class DownloadService {
 
   constructor(
     private readonly dependencies: Dependencies<
-      'device' | 'scope' | 'system' | 'network' | 'storage'
+      'device' | 'scope' | 'system' | 'settings' | 'network' | 'storage'
     >,
   ) {
-    const { scope, system } = dependencies;
+    const { scope, system, settings } = dependencies;
     scope.addCleanup(() =>
       this.activeTransfers.forEach(({ controller }) => controller.abort()),
     );
@@ -61,6 +63,13 @@ export class DownloadService {
         system.store,
         state => state.isForeground,
         () => this.checkFreeSpace(),
+      ),
+    );
+    scope.addCleanup(
+      subscribeToValue(
+        settings.store,
+        state => state.isLowBatteryMode,
+        () => this.restartLargeTransfers(),
       ),
     );
   }
@@ -123,6 +132,23 @@ export class DownloadService {
     });
   }
 
+  /** `runTransfer` then suspends or resumes each one. */
+  private restartLargeTransfers(): void {
+    const restartUnlessStopped = async (job: DownloadJob) => {
+      const status = this.getDownload(getDownloadKey(job))?.status.name;
+      if (status !== 'paused' && status !== 'failed') {
+        this.startTransfer(job);
+      }
+    };
+    for (const [key, { job }] of this.store.getState().downloads) {
+      if (job.sizeBytes > LARGE_FILE_BYTES) {
+        this.dependencies.scope.runTask(() =>
+          this.stopTransfer(key, restartUnlessStopped),
+        );
+      }
+    }
+  }
+
   private startTransfer(job: DownloadJob): void {
     const key = getDownloadKey(job);
     const controller = new AbortController();
@@ -158,6 +184,11 @@ export class DownloadService {
     signal: AbortSignal,
   ): Promise<void> {
     await this.saveStatus(job, { name: 'running' });
+    const { isLowBatteryMode } = this.dependencies.settings.store.getState();
+    if (isLowBatteryMode && job.sizeBytes > LARGE_FILE_BYTES) {
+      this.publishStatus(job, { name: 'waitingForBattery' });
+      return;
+    }
     const installer = this.getInstaller(job);
     const partFile = installer.openPartFile(job);
     await transferFile(this.dependencies, {

@@ -12,7 +12,7 @@ import {
   parseOverpassResponse,
 } from './parseOverpassResponse';
 
-const DEFAULT_OVERPASS_URL = 'https://overpass-api.de/api/interpreter';
+export const DEFAULT_OVERPASS_URL = 'https://overpass-api.de/api/interpreter';
 const QUERY_TIMEOUT_SECONDS = 90;
 // The server sends nothing while the query is queued or running.
 const IDLE_TIMEOUT_MS = (QUERY_TIMEOUT_SECONDS + 30) * 1000;

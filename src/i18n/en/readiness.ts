@@ -1,0 +1,21 @@
+export const readiness = {
+  title: 'Before you lose signal',
+  summary: '{{readyCount}} of {{totalCount}} ready',
+  action: 'Get ready',
+  actionWithSize: 'Get ready · about {{size}}',
+  checkWithSize: '{{name}} · {{size}}',
+  setUp: 'Set up',
+  progress: 'Getting ready',
+  failed: '{{name}} could not be saved. Check your signal and free space.',
+  locating: 'Finding your position for the map.',
+  noPosition: 'Holdfast cannot tell where you are.',
+  pickArea: 'Pick the area yourself',
+  checks: {
+    guides: 'Guides',
+    map: 'Map',
+    resources: 'Nearby places',
+    models: 'Language model',
+    bluetooth: 'Bluetooth',
+    notifications: 'Notifications',
+  },
+};
