@@ -1,14 +1,17 @@
+import { once } from 'es-toolkit';
 import type BackgroundFetchLibrary from 'react-native-background-fetch';
 import type {
   BackgroundFetch,
   BackgroundTask,
 } from '../device/backgroundFetch';
+import type { System } from '../device/system';
 
 const MINIMUM_INTERVAL_MINUTES = 15;
 
 /** Call it while the bundle loads: Android looks up the headless task immediately afterwards. */
 export function createBackgroundFetch(
   library: typeof BackgroundFetchLibrary,
+  system: Pick<System, 'platform' | 'subscribeToForeground'>,
 ): BackgroundFetch {
   let registeredTask: BackgroundTask | null = null;
   let resumeEvent: (() => void) | null = null;
@@ -41,22 +44,30 @@ export function createBackgroundFetch(
   library.registerHeadlessTask(({ taskId, timeout }) =>
     timeout ? handleTimeout(taskId) : handleEvent(taskId),
   );
-  library
-    .configure(
-      {
-        minimumFetchInterval: MINIMUM_INTERVAL_MINUTES,
-        requiredNetworkType: library.NETWORK_TYPE_ANY,
-        stopOnTerminate: false,
-        startOnBoot: true,
-        enableHeadless: true,
-      },
-      handleEvent,
-      handleTimeout,
-    )
-    // It rejects when Background App Refresh is off; foreground polling is unaffected.
-    .catch(status =>
-      console.warn(`Background fetch is unavailable: ${status}`),
-    );
+  const configureLibrary = once(() =>
+    library
+      .configure(
+        {
+          minimumFetchInterval: MINIMUM_INTERVAL_MINUTES,
+          requiredNetworkType: library.NETWORK_TYPE_ANY,
+          stopOnTerminate: false,
+          startOnBoot: true,
+          enableHeadless: true,
+        },
+        handleEvent,
+        handleTimeout,
+      )
+      // It rejects when Background App Refresh is off; foreground polling is unaffected.
+      .catch(status =>
+        console.warn(`Background fetch is unavailable: ${status}`),
+      ),
+  );
+  // On Android, `configure` cancels the running job, so a headless launch must not call it.
+  system.subscribeToForeground(isForeground => {
+    if (isForeground || system.platform === 'ios') {
+      configureLibrary();
+    }
+  });
 
   return {
     registerTask(task) {

@@ -34,7 +34,7 @@ export function createPhoneDevice(
 ): Device {
   return {
     ...buildOutput,
-    backgroundFetch: createBackgroundFetch(BackgroundFetch),
+    backgroundFetch: createBackgroundFetch(BackgroundFetch, system),
     clock: createClock(NativeDeviceClock),
     compass,
     crashReporter,

@@ -36,6 +36,7 @@ export function Dialog({
       onRequestClose={onDismiss}
     >
       <ScrollView
+        keyboardShouldPersistTaps="handled"
         style={styles.backdrop}
         contentContainerStyle={styles.content}
       >
