@@ -117,6 +117,15 @@ describe('the overlay cache', () => {
     expect(listFiles(app, OVERLAY_PREFIX)).toEqual([]);
   });
 
+  test('is purged when storage fails to open', async () => {
+    const { app } = await startWithOverlay();
+    app.phone.setState({ isKeystoreLocked: true });
+    const restartedApp = await app.restartApp();
+
+    expect(restartedApp.services).toBeNull();
+    expect(listFiles(app, OVERLAY_PREFIX)).toEqual([]);
+  });
+
   test('is purged at launch', async () => {
     const { app } = await startWithOverlay();
     await waitForRegion(await app.restartApp(), 'ready');

@@ -5,6 +5,7 @@ import type { StorageFailure } from '../../models/storageFailure';
 import { isDiskFull } from '../../storage/isDiskFull';
 import { openStorage, type Storage } from '../../storage/openStorage';
 import { StorageError } from '../../storage/StorageError';
+import { deleteOverlayFiles } from '../maps/OverlayCache';
 import {
   attachStorage,
   createCoreServices,
@@ -101,7 +102,11 @@ export class Application {
         isLaunching: false,
       });
     } catch (error) {
-      await Promise.allSettled([storage?.close()]);
+      await Promise.allSettled([
+        storage?.close(),
+        // OverlayCache, which deletes these plaintext files at launch, did not start.
+        deleteOverlayFiles(this.device.fileSystem),
+      ]);
       this.store.setState({
         storageFailure: await this.classifyFailure(error),
         isLaunching: false,

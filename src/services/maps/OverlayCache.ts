@@ -1,4 +1,5 @@
 import { Mutex } from 'async-mutex';
+import type { FileSystem } from '../../device/fileSystem';
 import type { TileOverlay } from '../../device/mapView';
 import { getTileKey, type Tile } from '../../models/tile';
 import { subscribeToValue } from '../../utils/subscribeToValue';
@@ -7,6 +8,10 @@ import { runConcurrently } from './runConcurrently';
 
 const DIRECTORY = 'map-overlay';
 const MAX_TILE_COUNT = 600;
+
+export function deleteOverlayFiles(fileSystem: FileSystem): Promise<void> {
+  return fileSystem.deletePath(DIRECTORY);
+}
 
 /**
  * Plaintext copies of the viewed tiles, because the react-native-maps overlay reads
@@ -64,6 +69,6 @@ export class OverlayCache {
 
   private purgeFiles(): Promise<void> {
     this.filePaths.clear();
-    return this.dependencies.storage.plaintextFiles.deletePath(DIRECTORY);
+    return deleteOverlayFiles(this.dependencies.storage.plaintextFiles);
   }
 }
