@@ -43,7 +43,7 @@ export interface LlamaContext {
   completion(
     options: ReturnType<typeof createCompletionOptions>,
     onToken: (data: { token: string }) => void,
-  ): Promise<{ context_full: boolean }>;
+  ): Promise<{ text: string; context_full: boolean }>;
   stopCompletion(): unknown;
   tokenize(text: string): Promise<{ tokens: ArrayLike<number> }>;
   parallel: {
@@ -65,17 +65,35 @@ async function generateText(
     return;
   }
   const stopCompletion = () => context.stopCompletion();
+  let streamedText = '';
+  let isRunning = true;
+  const handleToken = ({ token }: { token: string }) => {
+    if (!isRunning) {
+      return;
+    }
+    if (signal.aborted) {
+      // llama.rn resets its stop flag when decoding starts, so an early stop is repeated.
+      stopCompletion();
+      return;
+    }
+    streamedText += token;
+    onText(token);
+  };
   signal.addEventListener('abort', stopCompletion);
   try {
     const result = await context.completion(
       createCompletionOptions(request),
-      // llama.rn resets its stop flag when decoding starts, so an early stop is repeated.
-      ({ token }) => (signal.aborted ? stopCompletion() : onText(token)),
+      handleToken,
     );
     if (result.context_full) {
       throw new RangeError(`Prompt exceeds ${INSTRUCT_CONTEXT_TOKENS} tokens`);
     }
+    // The last token callbacks can arrive after the result, so the remainder is taken from it.
+    if (!signal.aborted && result.text.startsWith(streamedText)) {
+      onText(result.text.slice(streamedText.length));
+    }
   } finally {
+    isRunning = false;
     signal.removeEventListener('abort', stopCompletion);
   }
 }

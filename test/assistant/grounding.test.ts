@@ -147,3 +147,9 @@ test('a line that only names the audience is dropped', () => {
 
   expect(groundSentence('[1] For a baby.', audienceSources)).toBeNull();
 });
+
+test('a life-threatening answer has no source from another guide', () => {
+  const urgentChunk = { ...chunk, guide: { id: 'cpr', lifeThreatening: true } };
+
+  expect(createSources([urgentChunk, chunk])).toHaveLength(1);
+});

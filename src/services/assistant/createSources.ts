@@ -46,9 +46,13 @@ function listPassages(blocks: BodyBlock[]): string[] {
 /** Keeps the best chunks that fit the prompt. */
 export function createSources(chunks: Chunk[]): Source[] {
   const isLifeThreatening = chunks[0]?.guide.lifeThreatening ?? false;
+  // Another guide's step could contradict the life-saving steps already on screen.
+  const allowedChunks = isLifeThreatening
+    ? chunks.filter(({ guide }) => guide.id === chunks[0]?.guide.id)
+    : chunks;
   const sources: Source[] = [];
   let characterCount = 0;
-  for (const chunk of chunks) {
+  for (const chunk of allowedChunks) {
     const blocks = parseSectionBody(chunk.section.body);
     const passages = listPassages(blocks);
     const text = passages.join('\n');
