@@ -1,4 +1,5 @@
 import express, { type Express } from 'express';
+import { buildFirmware } from '../../tools/stick/buildFirmware';
 import { createModelService } from './createModelService';
 import { createAlertFeeds } from './alerts/createAlertFeeds';
 import { createOverpassService } from './maps/createOverpassService';
@@ -16,6 +17,9 @@ export function createLocalServices(): Express {
   app.use('/tiles.holdfast.test', createTileService());
   app.use('/overpass.holdfast.test', createOverpassService());
   app.use(createAlertFeeds());
+  app.get('/stick/holdfast.js', async (_request, response) =>
+    response.type('js').send(await buildFirmware()),
+  );
   app.use((_request, response) => response.sendStatus(404));
   return app;
 }

@@ -13,13 +13,19 @@ export const RADIO_RANGE_METERS = 50;
 export interface RadioNodeOptions {
   deviceId?: string;
   name?: string;
+  /** Identifies a central to the peripherals that it has bonded with, whatever its `deviceId`. */
+  identityKey?: string;
   /** A link uses the smaller limit of its two nodes. */
   maxValueLength: number;
   getPosition(): Coordinates;
 }
 
 /** `disconnect` is for hardware that, unlike an iPhone, can drop a central. */
-type LinkHandler = (link: PeripheralLink, disconnect: () => void) => void;
+type LinkHandler = (
+  link: PeripheralLink,
+  disconnect: () => void,
+  identityKey: string,
+) => void;
 
 interface Connection {
   central: RadioNode;
@@ -95,7 +101,11 @@ export class RadioNode {
         const onLink = peripheral.services.get(serviceUuid);
         if (onLink && this.connections.has(connection)) {
           connection.listeners.set(this, listener);
-          onLink(peripheralLink, close);
+          onLink(
+            peripheralLink,
+            close,
+            this.options.identityKey ?? this.deviceId,
+          );
         } else {
           queueMicrotask(() => listener.onClose());
         }

@@ -26,6 +26,7 @@ export function createRadio(
   medium: RadioMediumAccess,
 ): Radio {
   const node = medium.attachNode({
+    identityKey: phone.getState().bluetoothIdentityKey,
     maxValueLength: MAX_VALUE_LENGTH,
     getPosition: () => phone.getState().position,
   });
@@ -49,8 +50,11 @@ export function createRadio(
       ),
     requestEnable: async () => phone.setState({ isBluetoothPromptOpen: true }),
     startScan(options) {
-      assertPoweredOn();
-      return node.startScan(options);
+      if (phone.getState().isBluetoothOn) {
+        return node.startScan(options);
+      }
+      queueMicrotask(() => options.onError(new Error('Bluetooth is off')));
+      return () => {};
     },
     async connectToDevice(deviceId, { serviceUuid }) {
       assertPoweredOn();

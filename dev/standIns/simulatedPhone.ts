@@ -28,6 +28,7 @@ export interface PhoneState {
   /** Clockwise from magnetic north; null on a phone without a compass. */
   headingDegrees: number | null;
   isBluetoothOn: boolean;
+  bluetoothIdentityKey: string;
   isBluetoothPromptOpen: boolean;
   foregroundService: ForegroundServiceOptions | null;
   regionCode: string | null;
@@ -67,6 +68,7 @@ export function createSimulatedPhone(
     hasGpsSignal: true,
     headingDegrees: 0,
     isBluetoothOn: true,
+    bluetoothIdentityKey: Math.random().toString(16).slice(2),
     isBluetoothPromptOpen: false,
     foregroundService: null,
     regionCode: 'US',

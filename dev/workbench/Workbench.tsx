@@ -5,9 +5,11 @@ import { NetworkPanel } from './panels/NetworkPanel';
 import { NotificationPanel } from './panels/NotificationPanel';
 import { PermissionPanel } from './panels/PermissionPanel';
 import { PhonesPanel } from './panels/PhonesPanel';
+import { StickPanel } from './panels/StickPanel';
 import { SystemPanel } from './panels/SystemPanel';
 import { VoicePanel } from './panels/VoicePanel';
 import { PhoneFrame } from './PhoneFrame';
+import { StickFrame } from './StickFrame';
 import { useWorkbenchStore } from './workbenchStore';
 
 export function Workbench() {
@@ -15,6 +17,7 @@ export function Workbench() {
   return (
     <div className="workbench">
       <main className="devices">
+        <StickFrame />
         {phoneIds.map(phoneId => (
           <PhoneFrame key={phoneId} phoneId={phoneId} />
         ))}
@@ -22,6 +25,7 @@ export function Workbench() {
       <aside className="sidebar">
         <h1>Holdfast workbench</h1>
         <PhonesPanel />
+        <StickPanel />
         <NetworkPanel />
         <LocationPanel />
         <AlertPanel />

@@ -19,6 +19,7 @@ import { languageModelRoutes } from './routes/languageModelRoutes';
 import { mapRoutes } from './routes/mapRoutes';
 import { settingsRoutes } from './routes/settingsRoutes';
 import { sosRoutes } from './routes/sosRoutes';
+import { stickRoutes } from './routes/stickRoutes';
 import { Stack } from './Stack';
 import type { StackParams } from './types';
 import { usePendingDestination } from './usePendingDestination';
@@ -68,6 +69,7 @@ function StackNavigator({ children }: PropsWithChildren) {
         {mapRoutes}
         {settingsRoutes}
         {sosRoutes}
+        {stickRoutes}
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -5,6 +5,7 @@ import {
 import { ClearChatButton } from '../components/assistant/ClearChatButton';
 import { ConnectivityBadge } from '../components/home/ConnectivityBadge';
 import { SosBanners } from '../components/sos/SosBanners';
+import { StickBanner } from '../components/stick/StickBanner';
 import { t } from '../i18n';
 import { AlertsScreen } from '../screens/alerts/AlertsScreen';
 import { AssistantScreen } from '../screens/assistant/AssistantScreen';
@@ -23,6 +24,7 @@ const Tab = createBottomTabNavigator<TabParams>();
 const renderTabBar = (props: BottomTabBarProps) => (
   <>
     <SosBanners />
+    <StickBanner />
     <TabBar {...props} />
   </>
 );

@@ -7,6 +7,7 @@ import type { LanguageModelRouteParams } from './routes/languageModelRoutes';
 import type { MapRouteParams, MapTabParams } from './routes/mapRoutes';
 import type { SettingsRouteParams } from './routes/settingsRoutes';
 import type { SosRouteParams } from './routes/sosRoutes';
+import type { StickRouteParams } from './routes/stickRoutes';
 
 export type TabParams = {
   Home: undefined;
@@ -23,7 +24,8 @@ export type StackParams = AlertRouteParams &
   LanguageModelRouteParams &
   MapRouteParams &
   SettingsRouteParams &
-  SosRouteParams & {
+  SosRouteParams &
+  StickRouteParams & {
     Tabs: NavigatorScreenParams<TabParams>;
   };
 

@@ -99,6 +99,7 @@ export function createMeshWorld() {
     });
   return {
     clock,
+    radioMedium,
     attachNode,
     advanceTime: (durationMs = 5000) => clock.advanceTime(durationMs),
     startApp: (eastMeters, phoneState = {}, options = {}) =>

@@ -1,7 +1,26 @@
 import { Children, isValidElement, type PropsWithChildren } from 'react';
 import { View } from 'react-native';
+import { t } from '../../i18n';
 import { createStyles, SPACING } from '../../theme';
+import { AppText } from './AppText';
 import { Card } from './Card';
+
+export function Figure({ title, value }: { title: string; value: string }) {
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={t('common.figureLabel', { title, value })}
+    >
+      <AppText variant="heading" align="center">
+        {value}
+      </AppText>
+      <AppText variant="badge" color="mutedText" align="center">
+        {title}
+      </AppText>
+    </View>
+  );
+}
 
 /** Equal columns split by hairlines. */
 export function FigureCard({ children }: PropsWithChildren) {

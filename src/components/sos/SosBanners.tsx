@@ -11,54 +11,8 @@ import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useLocationStore } from '../../stores/locationStore';
 import { useSetting } from '../../stores/settingsStore';
 import { useIncomingSos, useSosStore } from '../../stores/sosStore';
-import { SPACING, type Tone } from '../../theme';
-import { AppText } from '../common/AppText';
-import { Icon, type IconName } from '../common/Icon';
-import { Touchable } from '../common/Touchable';
-import { useTintStyle } from '../common/useTintStyle';
+import { Banner } from '../common/Banner';
 import { PHASE_APPEARANCES } from './sosAppearance';
-
-// Banners do not scroll, so larger text would leave no room for the screen.
-const MAX_FONT_SCALE = 1.3;
-
-interface BannerProps {
-  icon: IconName;
-  tone: Tone;
-  title: string;
-  detail?: string;
-  onPress(): void;
-}
-
-function Banner({ icon, tone, title, detail, onPress }: BannerProps) {
-  return (
-    <Touchable
-      label={[title, detail].filter(Boolean).join(', ')}
-      onPress={onPress}
-      style={[styles.banner, useTintStyle(tone)]}
-    >
-      <Icon name={icon} tone={tone} />
-      <View style={styles.text}>
-        <AppText
-          variant="label"
-          tone={tone}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
-        >
-          {title}
-        </AppText>
-        {detail ? (
-          <AppText
-            variant="caption"
-            tone={tone}
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
-          >
-            {detail}
-          </AppText>
-        ) : null}
-      </View>
-      <Icon name="chevron-right" tone={tone} />
-    </Touchable>
-  );
-}
 
 function OutgoingBanner() {
   const navigation = useAppNavigation();
@@ -123,12 +77,4 @@ export function SosBanners() {
 
 const styles = StyleSheet.create({
   banners: { gap: 1 },
-  banner: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.sm,
-  },
-  text: { flex: 1 },
 });

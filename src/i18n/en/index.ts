@@ -10,6 +10,7 @@ import { languageModels } from './languageModels';
 import { map } from './map';
 import { onboarding } from './onboarding';
 import { permissions } from './permissions';
+import { profile } from './profile';
 import { readAloud } from './readAloud';
 import { readiness } from './readiness';
 import { recovery } from './recovery';
@@ -17,6 +18,7 @@ import { regions } from './regions';
 import { resources } from './resources';
 import { settings } from './settings';
 import { sos } from './sos';
+import { stick } from './stick';
 import { storage } from './storage';
 import { storageUse } from './storageUse';
 import { wipe } from './wipe';
@@ -34,6 +36,7 @@ export const english = {
   map,
   onboarding,
   permissions,
+  profile,
   readAloud,
   readiness,
   recovery,
@@ -41,6 +44,7 @@ export const english = {
   resources,
   settings,
   sos,
+  stick,
   storage,
   storageUse,
   wipe,

@@ -37,10 +37,6 @@ export const sos = {
       'Once you send an SOS, anyone nearby can read its type, note and position.',
     save: 'Save for my SOS',
     update: 'Update my SOS',
-    discardTitle: 'Discard your changes?',
-    discardMessage: 'They have not been added to your SOS.',
-    discard: 'Discard',
-    keepEditing: 'Keep editing',
   },
   bluetooth: {
     off: 'Bluetooth is off, so an SOS cannot be sent or received.',
@@ -51,6 +47,10 @@ export const sos = {
       'Other phones cannot find this one at the moment. It can still find them, so an SOS may take longer.',
   },
   service: {
+    stick: {
+      title: 'Listening for your stick',
+      body: 'Its SOS button works while this phone is locked.',
+    },
     on: {
       title: 'Listening for an SOS',
       body: 'This phone passes on calls for help nearby.',
@@ -93,7 +93,6 @@ export const sos = {
     sendAgain: 'Send again',
     peersReached: 'Phones reached',
     relays: 'Relays',
-    figureLabel: '{{title}}: {{value}}',
     orMore: '{{count}}+',
     started: 'Started',
     repeating_one: 'Repeats every 30 seconds, {{count}} minute left',

@@ -10,9 +10,11 @@ import { Screen } from '../../components/common/Screen';
 import { NearestResourcesCard } from '../../components/map/NearestResourcesCard';
 import { ReadinessCard } from '../../components/readiness/ReadinessCard';
 import { LowBatteryRow } from '../../components/settings/LowBatteryRow';
+import { MedicalCardLink } from '../../components/profile/MedicalCardLink';
 import { BluetoothNotice } from '../../components/sos/BluetoothNotice';
 import { HomeSos } from '../../components/sos/HomeSos';
 import { PhonesNearbyFigure } from '../../components/sos/PhonesNearbyFigure';
+import { StickFigure } from '../../components/stick/StickFigure';
 import { t } from '../../i18n';
 import { useOpenTab } from '../../navigation/useAppNavigation';
 
@@ -26,7 +28,9 @@ export function HomeScreen() {
       <FigureCard>
         <AlertsFigure />
         <PhonesNearbyFigure />
+        <StickFigure />
       </FigureCard>
+      <MedicalCardLink />
       <ActionGrid>
         <ActionCard
           tone="info"

@@ -4,12 +4,14 @@ import { ListRow } from '../../components/common/ListRow';
 import { StorageFailureNotice } from '../../components/common/RequireStorage';
 import { Screen } from '../../components/common/Screen';
 import { ModelsRow } from '../../components/languageModels/ModelsRow';
+import { ProfileRow } from '../../components/profile/ProfileRow';
 import { AnalyticsRow } from '../../components/settings/AnalyticsRow';
 import { LowBatteryRow } from '../../components/settings/LowBatteryRow';
 import { PermissionRow } from '../../components/settings/PermissionRow';
 import { ThemePicker } from '../../components/settings/ThemePicker';
 import { UnitsPicker } from '../../components/settings/UnitsPicker';
 import { WipeRow } from '../../components/settings/WipeRow';
+import { StickRow } from '../../components/stick/StickRow';
 import { t } from '../../i18n';
 import { PERMISSION_NAMES } from '../../models/permission';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
@@ -22,6 +24,8 @@ export function SettingsScreen() {
     <Screen>
       <StorageFailureNotice />
       <ListGroup title={t('settings.emergency')}>
+        {isStorageOpen && <ProfileRow />}
+        {isStorageOpen && <StickRow />}
         <LowBatteryRow />
       </ListGroup>
       {isStorageOpen && (

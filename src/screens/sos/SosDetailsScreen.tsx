@@ -1,13 +1,9 @@
-import {
-  usePreventRemove,
-  type NavigationAction,
-} from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/common/AppText';
 import { Button } from '../../components/common/Button';
 import { Chip } from '../../components/common/Chip';
-import { Dialog } from '../../components/common/Dialog';
+import { FormExitGuard } from '../../components/common/FormExitGuard';
 import { KeyboardSafeView } from '../../components/common/KeyboardSafeView';
 import { Notice } from '../../components/common/Notice';
 import { Screen } from '../../components/common/Screen';
@@ -21,32 +17,21 @@ import {
   normalizeNote,
   SOS_TYPES,
 } from '../../models/sos';
-import type { ScreenProps } from '../../navigation/types';
 import { useCoreServices } from '../../stores/appStore';
 import { useSosStore } from '../../stores/sosStore';
 import { SPACING } from '../../theme';
 
-export function SosDetailsScreen({ navigation }: ScreenProps<'SosDetails'>) {
+export function SosDetailsScreen() {
   const { sos } = useCoreServices();
   const savedDetails = useSosStore(state => state.details);
   const isSosActive = useSosStore(state => isOutgoingSosActive(state.outgoing));
   const [type, setType] = useState(savedDetails.type);
   const [note, setNote] = useState(savedDetails.note);
   const [isSaved, setIsSaved] = useState(false);
-  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(
-    null,
-  );
   const hasChanges =
     type !== savedDetails.type || normalizeNote(note) !== savedDetails.note;
   const noteLength = getNoteLength(note);
   const excessLength = noteLength - MAX_NOTE_LENGTH;
-
-  usePreventRemove(hasChanges, ({ data }) => setBlockedAction(data.action));
-  useEffect(() => {
-    if (isSaved) {
-      navigation.goBack();
-    }
-  }, [isSaved, navigation]);
 
   const saveDetails = () => {
     sos.setDetails({ type, note });
@@ -107,23 +92,7 @@ export function SosDetailsScreen({ navigation }: ScreenProps<'SosDetails'>) {
           message={t('sos.details.privacy')}
         />
       </Screen>
-      {blockedAction && (
-        <Dialog
-          icon="edit-note"
-          tone="warning"
-          title={t('sos.details.discardTitle')}
-          message={t('sos.details.discardMessage')}
-          actions={[
-            {
-              label: t('sos.details.discard'),
-              variant: 'dangerSecondary',
-              onPress: () => navigation.dispatch(blockedAction),
-            },
-          ]}
-          dismissLabel={t('sos.details.keepEditing')}
-          onDismiss={() => setBlockedAction(null)}
-        />
-      )}
+      <FormExitGuard hasChanges={hasChanges} isSaved={isSaved} />
     </KeyboardSafeView>
   );
 }

@@ -8,12 +8,14 @@ import { LocationService } from '../location/LocationService';
 import { MeshService } from '../mesh/MeshService';
 import { NetworkService } from '../network/NetworkService';
 import { PermissionService } from '../permissions/PermissionService';
+import { ProfileService } from '../profile/ProfileService';
 import { SettingsService } from '../settings/SettingsService';
 import { IncomingSosService } from '../sos/IncomingSosService';
 import { runRelay } from '../sos/runRelay';
 import { SosService } from '../sos/SosService';
 import { watchLocationDuringSos } from '../sos/watchLocationDuringSos';
 import { ReadAloudService } from '../speech/ReadAloudService';
+import { StickService } from '../stick/StickService';
 import { SystemService } from '../system/SystemService';
 import { runAfterFirstRunOrSos } from './runAfterFirstRunOrSos';
 import type { Scope } from './Scope';
@@ -32,6 +34,8 @@ export interface CoreServices {
   mesh: MeshService;
   sos: SosService;
   incomingSos: IncomingSosService;
+  profile: ProfileService;
+  stick: StickService;
   metronome: MetronomeService;
   tourniquet: TourniquetService;
   readAloud: ReadAloudService;
@@ -66,7 +70,9 @@ export function createCoreServices(
   const mesh = new MeshService({ ...base, bluetooth });
   const sos = new SosService({ ...base, bluetooth, mesh });
   const incomingSos = new IncomingSosService({ ...base, mesh, sos });
-  const startRelay = () => runRelay({ ...base, bluetooth, mesh, sos });
+  const profile = new ProfileService();
+  const stick = new StickService({ ...base, bluetooth, mesh, sos, profile });
+  const startRelay = () => runRelay({ ...base, bluetooth, mesh, sos, stick });
   if (isAfterWipe) {
     // Permissions outlive a wipe, so neighbors would otherwise return the erased SOS at once.
     runAfterFirstRunOrSos({ ...base, sos }, startRelay);
@@ -81,6 +87,8 @@ export function createCoreServices(
     sos,
     incomingSos,
     crashReports: new CrashReportService(base),
+    profile,
+    stick,
     metronome: new MetronomeService({ device, scope }),
     tourniquet: new TourniquetService({ device, scope }),
     readAloud: new ReadAloudService({ device, scope }),
@@ -98,4 +106,6 @@ export async function attachStorage(
   await core.incomingSos.attachStorage(storage);
   await core.mesh.attachStorage(storage);
   await core.tourniquet.attachStorage(storage);
+  await core.profile.attachStorage(storage);
+  await core.stick.attachStorage(storage);
 }

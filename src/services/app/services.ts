@@ -9,6 +9,7 @@ import { PackService } from '../packs/PackService';
 import { ReadinessService } from '../readiness/ReadinessService';
 import { ResourceService } from '../resources/ResourceService';
 import { RetrievalService } from '../retrieval/RetrievalService';
+import { StickPairingService } from '../stick/StickPairingService';
 import { VoiceService } from '../voice/VoiceService';
 import type { CoreServices } from './coreServices';
 
@@ -26,6 +27,7 @@ export interface Services extends CoreServices {
   resources: ResourceService;
   alerts: AlertService;
   readiness: ReadinessService;
+  stickPairing: StickPairingService;
 }
 
 /** The constructor argument of a service: the named subset of the others. */
@@ -68,5 +70,6 @@ export function createServices(core: CoreServices, storage: Storage): Services {
     resources,
     alerts,
     readiness,
+    stickPairing: new StickPairingService(base),
   };
 }

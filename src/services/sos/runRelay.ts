@@ -18,9 +18,13 @@ type RelayDependencies = Dependencies<
   | 'bluetooth'
   | 'mesh'
   | 'sos'
+  | 'stick'
 >;
 
-function shouldRunInBackground({ settings, sos }: RelayDependencies): boolean {
+function shouldRelayInBackground({
+  settings,
+  sos,
+}: RelayDependencies): boolean {
   return (
     settings.store.getState().isBackgroundRelayEnabled ||
     needsDelivery(sos.store.getState().outgoing)
@@ -31,16 +35,16 @@ function shouldRunInBackground({ settings, sos }: RelayDependencies): boolean {
 function getServiceOptions(
   dependencies: RelayDependencies,
 ): ForegroundServiceOptions | null {
-  const { permissions, bluetooth, sos } = dependencies;
+  const { permissions, bluetooth, sos, stick } = dependencies;
   const { status } = bluetooth.store.getState();
   const { outgoing } = sos.store.getState();
-  if (
-    (status !== 'on' && status !== 'off') ||
-    !shouldRunInBackground(dependencies)
-  ) {
+  const shouldRelay = shouldRelayInBackground(dependencies);
+  const hasStick = stick.store.getState().stick !== null;
+  if ((status !== 'on' && status !== 'off') || (!shouldRelay && !hasStick)) {
     return null;
   }
   const usesLocation = permissions.isGranted('location');
+  const purpose = status === 'on' && !shouldRelay ? 'stick' : status;
   return outgoing && needsDelivery(outgoing)
     ? {
         title: formatOutgoingTitle(outgoing),
@@ -49,8 +53,8 @@ function getServiceOptions(
         keepsCpuAwake: outgoing.phase === 'broadcasting',
       }
     : {
-        title: t(`sos.service.${status}.title`),
-        body: t(`sos.service.${status}.body`),
+        title: t(`sos.service.${purpose}.title`),
+        body: t(`sos.service.${purpose}.body`),
         usesLocation,
         keepsCpuAwake: false,
       };
@@ -58,8 +62,17 @@ function getServiceOptions(
 
 /** Keeps the mesh and Android's foreground service running for as long as they are needed. */
 export function runRelay(dependencies: RelayDependencies): void {
-  const { device, scope, system, settings, permissions, bluetooth, mesh, sos } =
-    dependencies;
+  const {
+    device,
+    scope,
+    system,
+    settings,
+    permissions,
+    bluetooth,
+    mesh,
+    sos,
+    stick,
+  } = dependencies;
   const mutex = new Mutex();
   let currentOptions: ForegroundServiceOptions | null = null;
   let hasFailed = false;
@@ -82,7 +95,7 @@ export function runRelay(dependencies: RelayDependencies): void {
   const updateRelay = () => {
     const { isForeground } = system.store.getState();
     mesh.setRunning(
-      bluetooth.isOn && (isForeground || shouldRunInBackground(dependencies)),
+      bluetooth.isOn && (isForeground || shouldRelayInBackground(dependencies)),
     );
     const options = getServiceOptions(dependencies);
     const canApply = isForeground || (currentOptions !== null && !hasFailed);
@@ -91,7 +104,14 @@ export function runRelay(dependencies: RelayDependencies): void {
     }
   };
 
-  for (const { store } of [system, settings, permissions, bluetooth, sos]) {
+  for (const { store } of [
+    system,
+    settings,
+    permissions,
+    bluetooth,
+    sos,
+    stick,
+  ]) {
     scope.addCleanup(store.subscribe(updateRelay));
   }
   scope.addCleanup(() => currentOptions && applyOptions(null));

@@ -1,0 +1,7 @@
+import { useStore } from 'zustand';
+import type { Profile } from '../models/profile';
+import { useCoreServices } from './appStore';
+
+export function useProfile(): Profile {
+  return useStore(useCoreServices().profile.store);
+}
