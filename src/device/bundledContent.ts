@@ -6,4 +6,6 @@ export interface BundledContent {
   /** Pack file text by the catalog's `file` name. */
   packFiles: Record<string, string>;
   cards: EmergencyCards;
+  /** Lowercase words, each between spaces, that spelling correction leaves alone. */
+  englishWords: string;
 }

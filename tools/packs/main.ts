@@ -4,6 +4,7 @@ import { parseArgs } from 'node:util';
 import type { BundledContent } from '../../src/device/bundledContent';
 import { buildCards } from './buildCards';
 import { buildPacks } from './buildPacks';
+import { buildWordList } from './buildWordList';
 import { checkContent } from './checkContent';
 import { readContent, type PackSource } from './readContent';
 
@@ -49,6 +50,7 @@ function buildContent(
       catalogJson,
       packFiles,
       cards: buildCards(guideFiles),
+      englishWords: buildWordList(),
     };
     writeFiles('dist', {
       'bundledContent.json': JSON.stringify(bundledContent),

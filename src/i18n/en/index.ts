@@ -5,6 +5,7 @@ import { cards } from './cards';
 import { common } from './common';
 import { downloads } from './downloads';
 import { guides } from './guides';
+import { guideSearch } from './guideSearch';
 import { home } from './home';
 import { languageModels } from './languageModels';
 import { map } from './map';
@@ -31,6 +32,7 @@ export const english = {
   common,
   downloads,
   guides,
+  guideSearch,
   home,
   languageModels,
   map,

@@ -2,8 +2,8 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { LoadingState } from '../../components/common/LoadingState';
 import { Notice } from '../../components/common/Notice';
-import { Screen } from '../../components/common/Screen';
 import { LowSpaceNotice } from '../../components/downloads/LowSpaceNotice';
+import { GuideSearch } from '../../components/guides/GuideSearch';
 import { LibraryHeader } from '../../components/guides/LibraryHeader';
 import { PackCard } from '../../components/guides/PackCard';
 import { t } from '../../i18n';
@@ -28,7 +28,7 @@ export function LibraryScreen() {
     return <LoadingState />;
   }
   return (
-    <Screen>
+    <GuideSearch>
       <LibraryHeader />
       <LowSpaceNotice />
       {isOnline && hasCatalogFailed && (
@@ -41,6 +41,6 @@ export function LibraryScreen() {
       {packs.map(pack => (
         <PackCard key={pack.id} pack={pack} />
       ))}
-    </Screen>
+    </GuideSearch>
   );
 }

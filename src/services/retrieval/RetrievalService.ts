@@ -14,6 +14,7 @@ import { resolveQuestion } from './resolveQuestion';
 import { searchGuides } from './searchGuides';
 import type { SearchIndex } from './SearchIndex';
 import { selectAnswer } from './selectAnswer';
+import { clearStemCache } from './tokenize';
 
 /** Keeps indexing clear of the launch, and lets "Install all" finish first. */
 export const INDEXING_DELAY_MS = 2000;
@@ -35,6 +36,7 @@ export class RetrievalService {
       | 'languageModels'
     >,
   ) {
+    dependencies.scope.addCleanup(clearStemCache);
     this.embedder = new ChunkEmbedder(dependencies, () =>
       this.scheduleIndexing(),
     );

@@ -40,10 +40,18 @@ export function appendToBucket(
 export class SearchIndex {
   private readonly parsedEntries = new Map<string, FeatureEntry>();
 
-  constructor(private readonly data: IndexData) {}
+  /** `englishWords`: see `BundledContent`. */
+  constructor(
+    private readonly data: IndexData,
+    private readonly englishWords: string,
+  ) {}
 
   get guides(): IndexedGuide[] {
     return this.data.guides;
+  }
+
+  isEnglishWord(word: string): boolean {
+    return this.englishWords.includes(` ${word} `);
   }
 
   listWords(firstCharacter: string): WordCount[] {

@@ -1,14 +1,20 @@
+import { compact, uniq } from 'es-toolkit';
 import type { AgeGroup, Guide, Section } from '../../models/guide';
 import type { Role } from './detectSubject';
-import { extractPairs, extractTerms } from './extractTerms';
+import {
+  extractPairs,
+  extractTerms,
+  extractTopicTerm,
+  getTopicFeature,
+} from './extractTerms';
 import { splitWords } from './tokenize';
 
 const FIELD_WEIGHTS = {
-  guide: { title: 3, searchTerm: 1, sectionLabel: 0.5, body: 0.12 },
+  guide: { title: 3, searchTerm: 1, sectionLabel: 0.5, body: 0.1 },
   section: { heading: 2, searchTerm: 1.2, body: 0.4 },
 };
 /** The weighted count at which a feature has strength 0.5. */
-const HALF_STRENGTH_COUNT = 1.5;
+const HALF_STRENGTH_COUNT = 1.1;
 
 /** Reserved section search terms that say who the reader of the section is. */
 const ROLE_MARKERS = new Map<string, Role>([
@@ -85,6 +91,15 @@ export function analyzeGuide(guide: IndexableGuide): GuideAnalysis {
     addPhrase(guideCounts, terms, FIELD_WEIGHTS.guide.searchTerm),
   );
 
+  const topicTerms = uniq(
+    compact([guide.title, ...guide.searchTerms].map(extractTopicTerm)),
+  );
+  addCounts(
+    guideCounts,
+    topicTerms.map(getTopicFeature),
+    FIELD_WEIGHTS.guide.title,
+  );
+
   const sectionStrengths = guide.sections.map(section => {
     const counts: FeatureVector = new Map();
     const addLabel = (label: string, weight: number) => {
@@ -109,7 +124,10 @@ export function analyzeGuide(guide: IndexableGuide): GuideAnalysis {
     ages: section.ages,
     role: getRole(section),
   }));
-  const phrases = [titleTerms, ...searchPhrases].map(terms => terms.join(' '));
+  const phrases = [titleTerms, ...searchPhrases]
+    .filter(terms => terms.length > 1)
+    .map(terms => terms.join(' '))
+    .concat(topicTerms);
   return {
     guide: { id, packId, title, medical, ages, sections, phrases },
     strengths: convertToStrengths(guideCounts),

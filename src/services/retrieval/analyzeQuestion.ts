@@ -1,8 +1,13 @@
 import { uniq } from 'es-toolkit';
 import { correctSpelling } from './correctSpelling';
 import { detectAge, type DetectedAge } from './detectAge';
-import { detectRole, isAboutAnimal, type Role } from './detectSubject';
-import { extractPairs, extractTerms } from './extractTerms';
+import { detectRoles, isAboutAnimal, type Role } from './detectSubject';
+import {
+  extractPairs,
+  extractTerms,
+  getTopicFeature,
+  splitFeature,
+} from './extractTerms';
 import {
   ACTION_REQUEST_PATTERN,
   QUESTION_PATTERN,
@@ -16,12 +21,11 @@ export interface Query {
   /** The question as space-separated, spelling-corrected words. */
   text: string;
   terms: string[];
-  /** The terms that exist only through spelling correction. */
-  correctedTerms: string[];
+  pairs: string[];
   guideFeatures: string[];
   sectionFeatures: string[];
   age: DetectedAge | null;
-  role: Role | null;
+  roles: Role[];
   isAboutAnimal: boolean;
   /** False for a description of what is happening, or a request for the steps. */
   isSpecific: boolean;
@@ -31,7 +35,11 @@ export interface Query {
   triageTargets: string[];
 }
 
-function findTriageTargets(terms: string[]): string[] {
+/** "I don't think he is breathing" and "not sure if she is breathing" count as not breathing. */
+const DOUBTFUL_BREATHING_PATTERN =
+  /\b(?:not|unsur)(?: (?:look|seem|think|sure|know|sign|appear|see|feel|hear|tell|believ|sound|find))* breath\b/;
+
+export function findTriageTargets(terms: string[]): string[] {
   const rule = TRIAGE_RULES.find(({ conditions }) =>
     conditions.every(concepts =>
       concepts.split(' ').some(concept => terms.includes(stemWord(concept))),
@@ -49,22 +57,42 @@ function findIntendedSectionIds(text: string, terms: string[]): string[] {
     : sectionIds;
 }
 
-export function analyzeQuestion(index: SearchIndex, question: string): Query {
+/** Stated ages are read before spelling correction, which could alter a Spanish number. */
+function normalizeQuestion(index: SearchIndex, question: string) {
   // Drops decimals, which would split "1.5 years old" into an age of 5.
-  const typedWords = splitWords(question.replace(/(\d)[.,]\d\b/g, '$1'));
-  const { text, age } = detectAge(correctSpelling(index, typedWords).join(' '));
-  const termSequence = extractTerms(splitWords(text));
+  const typedText = splitWords(question.replace(/(\d)[.,]\d\b/g, '$1')).join(
+    ' ',
+  );
+  const typed = detectAge(typedText);
+  const corrected = detectAge(
+    correctSpelling(index, splitWords(typed.text)).join(' '),
+  );
+  return typed.text === typedText
+    ? corrected
+    : { ...corrected, age: typed.age };
+}
+
+export function analyzeQuestion(index: SearchIndex, question: string): Query {
+  const { text, age } = normalizeQuestion(index, question);
+  const termSequence = splitWords(
+    extractTerms(splitWords(text))
+      .join(' ')
+      .replace(DOUBTFUL_BREATHING_PATTERN, 'apnea'),
+  );
   const terms = uniq(termSequence);
-  const typedTerms = extractTerms(typedWords);
-  const features = uniq([...terms, ...extractPairs(termSequence)]);
+  const pairs = uniq(extractPairs(termSequence));
+  const features = [...terms, ...pairs];
   return {
     text,
     terms,
-    correctedTerms: terms.filter(term => !typedTerms.includes(term)),
-    guideFeatures: features,
-    sectionFeatures: features,
+    pairs,
+    guideFeatures: [...features, ...terms.map(getTopicFeature)],
+    // Most sections are for adults without saying so.
+    sectionFeatures: features.filter(
+      feature => !splitFeature(feature).includes('adult'),
+    ),
     age,
-    role: detectRole(text),
+    roles: detectRoles(text),
     isAboutAnimal: isAboutAnimal(text),
     isSpecific:
       QUESTION_PATTERN.test(text) && !ACTION_REQUEST_PATTERN.test(text),

@@ -14,8 +14,12 @@ import {
 } from './SearchIndex';
 import { splitWords } from './tokenize';
 
-const GENERIC_TERM_FACTOR = 0.5;
-const PAIR_FACTOR = 0.55;
+const GENERIC_TERM_FACTOR = 0.8;
+const PAIR_FACTOR = 0.75;
+const TOPIC_EXPONENT = 6;
+/** Pivoted normalization: a guide with many search terms is barely penalized for them. */
+const GUIDE_PIVOT_SHARE = 0.7;
+const TYPICAL_GUIDE_NORM = 4.5;
 const FEATURES_PER_STEP = 2000;
 
 function addValue(vector: FeatureVector, feature: string, value: number) {
@@ -40,9 +44,10 @@ function computeSpecificity(
   );
 }
 
-function createUnitVector(
+function createVector(
   strengths: FeatureVector,
   getWeight: (feature: string, strength: number) => number,
+  pivotShare = 0,
 ): FeatureVector {
   const vector: FeatureVector = new Map();
   let squaredNorm = 0;
@@ -51,7 +56,8 @@ function createUnitVector(
     vector.set(feature, weight);
     squaredNorm += weight * weight;
   });
-  const norm = Math.sqrt(squaredNorm);
+  const norm =
+    pivotShare * TYPICAL_GUIDE_NORM + (1 - pivotShare) * Math.sqrt(squaredNorm);
   vector.forEach((weight, feature) => vector.set(feature, weight / norm));
   return vector;
 }
@@ -64,27 +70,37 @@ function createPostings(
   const getWeight = (feature: string, strength: number) =>
     strength * (specificities.get(feature) ?? 0);
   const postings = new Map<string, Posting>();
-  createUnitVector(strengths, getWeight).forEach((weight, feature) =>
-    postings.set(feature, [
-      guideIndex,
-      encodeWeight(strengths.get(feature) ?? 0),
-      encodeWeight(weight),
-    ]),
+  createVector(strengths, getWeight, GUIDE_PIVOT_SHARE).forEach(
+    (weight, feature) =>
+      postings.set(feature, [
+        guideIndex,
+        encodeWeight(strengths.get(feature) ?? 0),
+        encodeWeight(weight),
+      ]),
   );
 
   const totals: FeatureVector = new Map();
   sectionStrengths.forEach(section =>
     section.forEach((strength, feature) => addValue(totals, feature, strength)),
   );
-  // A feature that every section shares says little about which one to show.
-  const getSectionWeight = (feature: string, strength: number) =>
-    getWeight(feature, strength) *
-    Math.sqrt(strength / (totals.get(feature) ?? strength));
-  sectionStrengths.forEach((section, sectionIndex) =>
-    createUnitVector(section, getSectionWeight).forEach((weight, feature) =>
+  sectionStrengths.forEach((section, sectionIndex) => {
+    // A later section wins by what sets it apart, so features that it shares count for less.
+    const getSectionWeight = (feature: string, strength: number) => {
+      const share = strength / (totals.get(feature) ?? strength);
+      const firstStrength =
+        sectionIndex > 0 ? (sectionStrengths[0]?.get(feature) ?? 0) : 0;
+      const topicShare = (strengths.get(feature) ?? 0) ** TOPIC_EXPONENT;
+      return (
+        getWeight(feature, strength) *
+        Math.sqrt(share) *
+        (1 - firstStrength) *
+        (1 - topicShare)
+      );
+    };
+    createVector(section, getSectionWeight).forEach((weight, feature) =>
       postings.get(feature)?.push(sectionIndex, encodeWeight(weight)),
-    ),
-  );
+    );
+  });
   return postings;
 }
 

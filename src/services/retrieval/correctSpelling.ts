@@ -46,7 +46,10 @@ function getTypoCost(word: string, candidate: string): number {
   const maxSteps =
     Number(isCommonSlip) +
     Number(word.length >= MIN_LENGTH_FOR_ANY_EDIT) +
-    Number(word.length >= MIN_LENGTH_FOR_TWO_EDITS);
+    Number(
+      word.length >= MIN_LENGTH_FOR_TWO_EDITS &&
+        candidate.length >= word.length,
+    );
   return steps > maxSteps
     ? Infinity
     : steps - 0.6 * Number(soundsAlike) - 0.6 * Number(isSwapOrOmission);
@@ -60,7 +63,8 @@ function isKnownWord(index: SearchIndex, word: string): boolean {
     genericTerms.has(stem) ||
     offTopicTerms.has(stem) ||
     rulesByFirstStem.has(stem) ||
-    index.listWords(word.charAt(0)).some(entry => entry[0] === word)
+    index.listWords(word.charAt(0)).some(entry => entry[0] === word) ||
+    index.isEnglishWord(word)
   );
 }
 
@@ -78,7 +82,7 @@ function findCorrection(index: SearchIndex, word: string): string {
   return minBy(candidates, ({ cost }) => cost)?.candidate ?? word;
 }
 
-/** Replaces each word that the library lacks with the word it most likely misspells, if any. */
+/** Replaces each word that is in neither the library nor the dictionary with the one it likely misspells. */
 export function correctSpelling(index: SearchIndex, words: string[]): string[] {
   const unknownWords = words
     .filter(word => word.length >= MIN_WORD_LENGTH && !/\d/.test(word))

@@ -24,6 +24,9 @@ const PERSON =
 const SPANISH_PERSON = '(?:bebe|hij[oa]|nin[oa]|nen[ea]|niet[oa])';
 const NOT_AN_AGE =
   '(?! (?:pregnant|along|gone|early|late|overdue|ago|into|from|away|de embarazo|con|sin)\\b)';
+// "She is 39 weeks and has to push".
+const NOT_A_PREGNANCY =
+  '(?!\\d+ weeks.*\\b(?:to push|labou?r|contractions?|waters? broke)\\b)';
 const NOT_A_MEASURE =
   '(?! ?(?:\\d|degrees?|[cf]|kg|kilos?|lbs?|pounds?|feet|foot|met(?:re|er)s?|miles?|min(?:ute)?s?|hours?|days?|weeks?|months?|floors?|percent|of)\\b)';
 
@@ -32,8 +35,10 @@ const AGE_PATTERNS = [
   `${NUMBER} ?${UNIT} (?:olds?|of age|de edad|de nacid[oa])`,
   `${NUMBER} ?(?:yo|y o)`,
   `(\\d{1,2}) ?(mo|m o)`,
+  `^(\\d{1,2}) ?(months?|meses)\\b(?! (?:of|after|since|without))${NOT_AN_AGE}`,
+  `(?<!\\b(?:for|in|after|last|past|every|than|about|over|been|to|of|hace|por) )(\\d{1,2}) ?(months?|meses)$`,
   `${NUMBER} ?${UNIT}(?= (?:baby|infant|child|boy|girl)\\b)`,
-  `(?<=\\b(?:${PERSON} (?:is |s |aged? |of |turned )?|s?hes )(?:only |just |about )?)${NUMBER} ?${UNIT}\\b${NOT_AN_AGE}`,
+  `(?<=\\b(?:${PERSON} (?:is |s |aged? |of |turned )?|s?hes )(?:only |just |about )?)${NOT_A_PREGNANCY}${NUMBER} ?${UNIT}\\b${NOT_AN_AGE}`,
   `(?<=\\b(?:${PERSON} (?:is|s|turned)|s?hes|aged?) (?:only |just )?)(\\d{1,2}|${SMALL_NUMBER})\\b${NOT_A_MEASURE}`,
   `(?<=\\b(?:${SPANISH_PERSON} de|tiene) )${NUMBER} ${UNIT}\\b${NOT_AN_AGE}`,
 ].map(pattern => new RegExp(`\\b${pattern}\\b`, 'g'));
@@ -42,6 +47,8 @@ const UNDER_ONE_PATTERN =
   /\b(?:under|less than|younger than|not yet|almost|nearly|menor de|menos de) (?:the age of |age )?(?:(?:1|one|a|un) (?:year|yr|ano)(?: old)?|(?:12|twelve) months(?: old)?|(?:1|one)s?$)/g;
 const NOT_A_PERSON_PATTERN =
   /\bbaby (?:aspirin|oil|wipes?|sitter|powder)\b|\b(?:girl|boy) friend\b|\b(?:cuales|que) son\b/g;
+const OTHER_BABY_PATTERN =
+  /(?<!(?:toddler|child|teenager|adult) )\b(?:baby|bebe|newborn|infant)\b(?! (?:(?:boy|girl|who|s?he|is|s|de|tiene|aged?|turned|only|just|about) )*(?:toddler|child|teenager|adult|tooth|teeth|aspirin))/;
 const BABY_TOOTH_PATTERN = /\bbaby (?:tooth|teeth)\b/;
 const FEEDING_PATTERN = /\b(?:breast ?fe\w+|breast milk|formula|nursing)\b/;
 const WORD_PATTERNS: Record<AgeGroup, RegExp> = {
@@ -82,6 +89,17 @@ function classifyAge(years: number): AgeGroup {
   return years < PUBERTY_YEARS ? 'child' : 'adult';
 }
 
+/** Guides set apart under-sixes, who have baby teeth, and under-sixteens, who take children's doses. */
+function describeAge(years: number): string {
+  if (years >= 1 && years < 6) {
+    return 'toddler';
+  }
+  if (years >= PUBERTY_YEARS && years < 16) {
+    return 'teenager';
+  }
+  return AGE_WORDS[classifyAge(years)];
+}
+
 /** With several people the youngest counts, so that a baby never gets adult steps. */
 function selectYoungest(groups: AgeGroup[]): DetectedAge | null {
   const [group, ...others] = AGE_GROUPS.filter(age => groups.includes(age));
@@ -108,13 +126,13 @@ function detectAgeFromWords(text: string): DetectedAge | null {
 
 /**
  * `text` is space-separated output of `splitWords`. In the returned text each stated age
- * is replaced by its word in `AGE_WORDS`. A stated age outranks a word: "my baby is 3".
+ * is replaced by the word that guides use for it. A stated age outranks a word: "my baby is 3".
  */
 export function detectAge(text: string) {
   const groups: AgeGroup[] = [];
   const recordAge = (years: number) => {
     groups.push(classifyAge(years));
-    return AGE_WORDS[classifyAge(years)];
+    return describeAge(years);
   };
   const rewrittenText = AGE_PATTERNS.reduce(
     (current, pattern) =>
@@ -127,12 +145,7 @@ export function detectAge(text: string) {
     text.replace(UNDER_ONE_PATTERN, () => recordAge(0)),
   );
   // "My 5 year old dropped the baby" names two people.
-  if (
-    groups.length > 0 &&
-    /\b(?:the|a|his|her|al) (?:baby|bebe|newborn)\b(?! (?:is|s|de|tiene) (?:child|adult))/.test(
-      rewrittenText,
-    )
-  ) {
+  if (groups.length > 0 && OTHER_BABY_PATTERN.test(rewrittenText)) {
     groups.push('infant');
   }
   return {

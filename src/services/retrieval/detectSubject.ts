@@ -8,16 +8,24 @@ const VICTIM_PATTERNS = [
   /\bmy (?:legs?|arms?|foot|hand) (?:is|are|s) (?:trapped|stuck|pinned)\b/,
 ];
 const OTHER_PERSON_PATTERN =
-  /\b(?:s?hes?|him|his|her|himself|herself|them|themselves|some(?:one|body)|person|people|victim|casualty|patient|(?:boy|girl)?friends?|buddy|mate|partner|husband|wife|dad|father|m[ou]m|mother|son|daughter|brother|sister|cousin|uncle|aunt|grand\w+|child|kids?|baby|toddler|teen(?:ager)?|boy|girl|man|woman|guy|neighbou?rs?|roommate|(?:co)?worker|colleague|skier|snowboarder|hiker|alguien|amig[oa]|herman[oa]|hij[oa]|espos[oa]|companer[oa]|se quiere)\b/;
+  /\b(?:s?hes?|him|his|her|himself|herself|them|themselves|some(?:one|body)|person|people|victim|casualty|patient|(?:boy|girl)?friends?|buddy|mate|partner|husband|wife|dad|father|m[ou]m|mother|son|daughter|brother|sister|cousin|uncle|aunt|grand\w+|child|kids?|baby|toddler|teen(?:ager)?|boy|girl|man|woman|guy|neighbou?rs?|roommate|(?:co)?worker|colleague|skiers?|snowboarders?|hikers?|climbers?|they|alguien|amig[oa]|herman[oa]|hij[oa]|espos[oa]|companer[oa]|se quiere)\b/;
+
+const NOT_A_PATIENT_PATTERN =
+  /\bwith (?:my|our) \w+$|\b(?:should|can|do|would) (?:a person|someone|people) (?:do|survive)\b/;
 
 const ANIMAL =
   '(?:dogs?|pupp(?:y|ies)|pup|cats?|kittens?|kitty|pets?|horses?|pony|foal|cows?|goats?|sheep|lamb|rabbit|hamster|parrot|canine|feline|labrador|perr(?:it)?[oa]s?|gat(?:it)?[oa]s?|mascotas?|caballo|vaca)';
-const ANIMAL_PATTERN = new RegExp(`\\b${ANIMAL}\\b`);
+const HUMAN =
+  '(?:husband|wife|dad|father|m[ou]m|mother|son|daughter|child|kid|toddler|baby|friend|brother|sister|grand[mp]a|man|woman|rider)';
+/** A person named after the animal is the patient: "the dog barked and I found my wife". */
+const ANIMAL_PATTERN = new RegExp(
+  `\\b${ANIMAL}\\b(?!.* ${HUMAN}\\b(?! (?:s|aspirin|dose)\\b))`,
+);
 /** Mentions in which the animal is the cause, or a bystander, of harm to a person. */
 const ANIMAL_AS_CAUSE_PATTERN = new RegExp(
   [
-    `${ANIMAL} (?:just |has |had )?(?:bit|bites?(?! (?:a|an|into))|bitten (?:me|my|him|her)|scratch\\w*|attack\\w*|maul\\w*|nipped|kick\\w*|knocked|threw (?:me|him|her)|bucked|trampled|licked (?:me|my)|allerg(?:y|ies)|hair|dander|saliva|tick|dip|food|litter|chop)\\b(?! by)`,
-    `(?:by|off|from|hot|walking|riding|allergic to|with|mordio|arano|mordedura de|mordida de) (?:(?:a|an|the|my|our|his|her|un|una|stray|wild|rabid|neighbou?rs?|friends?|s) )*${ANIMAL}\\b`,
+    `${ANIMAL} (?:just |has |had )?(?:bit|bites?(?! (?:a|an|into))|bitten (?:me|my|him|her)|scratch\\w*|attack\\w*|maul\\w*|nipped|kick\\w*|knocked|threw (?:me|him|her)|bucked|trampled|licked (?:me|my)|allerg(?:y|ies)|hair|dander|saliva|tick|dip|food|litter|chop|sank|(?:s )?milk)\\b(?! by)`,
+    `(?:by|off|from|hot|walking|riding|allergic to|with|mordio|arano|aranazo de|usar el|mordedura de|mordida de) (?:(?:a|an|the|my|our|his|her|un|una|stray|wild|rabid|neighbou?rs?|friends?|s) )*${ANIMAL}\\b`,
     `${ANIMAL} s (?:pills|medicine|medication|tablets)`,
   ]
     .map(pattern => `\\b${pattern}`)
@@ -29,11 +37,15 @@ const TREATING_ANIMAL_PATTERN = new RegExp(
 );
 
 /** `text` is space-separated output of `splitWords`. */
-export function detectRole(text: string): Role | null {
+export function detectRoles(text: string): Role[] {
+  const roles: Role[] = [];
   if (VICTIM_PATTERNS.some(pattern => pattern.test(text))) {
-    return 'victim';
+    roles.push('victim');
   }
-  return OTHER_PERSON_PATTERN.test(text) ? 'helper' : null;
+  if (OTHER_PERSON_PATTERN.test(text.replace(NOT_A_PATIENT_PATTERN, ''))) {
+    roles.push('helper');
+  }
+  return roles;
 }
 
 export function isAboutAnimal(text: string): boolean {

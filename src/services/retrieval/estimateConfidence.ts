@@ -1,95 +1,122 @@
 import { sumBy } from 'es-toolkit';
-import type { IndexedGuide } from './analyzeGuide';
 import type { Query } from './analyzeQuestion';
 import { getLexicon } from './lexicon';
-import { TRIVIA_PATTERNS } from './lexicon/questionForms';
+import { ADVICE_PATTERN, OFF_TOPIC_PATTERNS } from './lexicon/questionForms';
+import type { RankedChunk } from './rankChunks';
 import type { SearchIndex } from './SearchIndex';
 
 const AMBIGUOUS_TERM_FACTOR = 0.5;
-const CORRECTED_TERM_FACTOR = 0.8;
-/** About the strength of one mention in a search term. */
+/** About the strength of one mention in a section's search terms. */
 const EXPLAINED_STRENGTH = 0.3;
 
 type Signals = ReturnType<typeof measureSignals>;
 
 /** Logistic regression coefficients; docs/assistant.md says what they were fitted to. */
-const INTERCEPT = -4;
+const INTERCEPT = -6.1;
 const COEFFICIENTS: Signals = {
-  topicEvidence: 3,
-  totalEvidence: 1,
-  pairEvidence: 1,
-  phraseEvidence: 2,
-  explainedShare: 3,
-  unknownTerms: -1,
-  offTopicTerms: -2,
-  triviaForm: -3,
-  careContext: 1,
-  personContext: 1,
+  offTopicWording: -6,
+  asksForAdvice: 2.2,
+  mentionsCare: 1,
+  mentionsBody: 1.4,
+  mentionsPerson: 1.9,
+  harmTerms: 1.7,
+  termEvidence: 2.8,
+  pairEvidence: 2.2,
+  phraseEvidence: 3.6,
+  namesEmergency: 1.7,
+  margin: 2.1,
+  contentTerms: 0.2,
+  explainedShare: 1.6,
+  explainedEnding: 1.5,
+  unknownTerms: -1.5,
+  offTopicTerms: -5.6,
+  offTopicScene: 1.4,
 };
+
+/** How the question is worded, whichever guide it matches. */
+function measureWording({ text, terms, roles }: Query) {
+  const { careTerms, harmTerms, bodyTerms } = getLexicon();
+  return {
+    offTopicWording: Number(
+      OFF_TOPIC_PATTERNS.some(pattern => pattern.test(text)),
+    ),
+    asksForAdvice: Number(ADVICE_PATTERN.test(text)),
+    mentionsCare: Number(terms.some(term => careTerms.has(term))),
+    mentionsBody: Number(terms.some(term => bodyTerms.has(term))),
+    mentionsPerson: Number(roles.length > 0),
+    harmTerms: Math.log1p(terms.filter(term => harmTerms.has(term)).length),
+  };
+}
 
 export function measureSignals(
   index: SearchIndex,
   query: Query,
-  guide: IndexedGuide,
+  { guide, margin }: RankedChunk,
 ) {
-  const { genericTerms, ambiguousTerms, careTerms, offTopicTerms } =
-    getLexicon();
-  const getWeight = (term: string) =>
-    index.getSpecificity(term) *
-    (ambiguousTerms.has(term) ? AMBIGUOUS_TERM_FACTOR : 1) *
-    (query.correctedTerms.includes(term) ? CORRECTED_TERM_FACTOR : 1);
+  const {
+    genericTerms,
+    ambiguousTerms,
+    emergencyTerms,
+    careTerms,
+    offTopicTerms,
+  } = getLexicon();
+  const getWeight = (feature: string) =>
+    index.getSpecificity(feature) *
+    (ambiguousTerms.has(feature) ? AMBIGUOUS_TERM_FACTOR : 1);
   const getEvidence = (feature: string) =>
     getWeight(feature) * index.getStrength(guide, feature);
-  const getExplanation = (term: string) =>
+  const getCoverage = (term: string) =>
     Math.sqrt(Math.min(1, index.getStrength(guide, term) / EXPLAINED_STRENGTH));
 
-  const contentTerms = query.terms.filter(
-    term => !genericTerms.has(term) && !/^\d/.test(term),
-  );
-  const subjectTerms = contentTerms.filter(
-    term => !careTerms.has(term) || getExplanation(term) === 1,
-  );
-  const pairs = query.sectionFeatures.filter(
-    feature => !query.terms.includes(feature),
-  );
+  const contentTerms = query.terms
+    .filter(term => !genericTerms.has(term) && !/^\d/.test(term))
+    .filter(term => !careTerms.has(term) || getCoverage(term) === 1);
+  const unexplainedTerms = contentTerms.filter(term => getCoverage(term) < 0.9);
   const matchedPhrases = guide.phrases
     .map(phrase => phrase.split(' '))
     .filter(terms => terms.every(term => query.terms.includes(term)));
+  const wording = measureWording(query);
+  const offTopicLevel = Math.log1p(
+    unexplainedTerms.filter(term => offTopicTerms.has(term)).length,
+  );
   return {
-    /** The one term that points most clearly at this guide. */
-    topicEvidence: Math.max(0, ...contentTerms.map(getEvidence)),
-    totalEvidence: Math.log1p(sumBy(contentTerms, getEvidence)),
-    pairEvidence: Math.sqrt(Math.min(1, sumBy(pairs, getEvidence))),
+    ...wording,
+    termEvidence: Math.log1p(sumBy(contentTerms, getEvidence)),
+    pairEvidence: Math.sqrt(Math.min(1, sumBy(query.pairs, getEvidence))),
     /** The most specific search term that the question holds in full. */
     phraseEvidence: Math.log1p(
       Math.max(0, ...matchedPhrases.map(terms => sumBy(terms, getWeight))),
     ),
+    namesEmergency: Number(
+      contentTerms.some(
+        term => emergencyTerms.has(term) && getCoverage(term) === 1,
+      ),
+    ),
+    margin,
+    contentTerms: Math.log1p(contentTerms.length),
     explainedShare:
-      sumBy(subjectTerms, getExplanation) / Math.max(1, subjectTerms.length),
+      sumBy(contentTerms, getCoverage) / Math.max(1, contentTerms.length),
+    /** English puts the subject last: a "fire pit patio" is a patio. */
+    explainedEnding: getCoverage(contentTerms.at(-1) ?? ''),
     /** Terms that appear in no guide at all. */
     unknownTerms: Math.log1p(
-      subjectTerms.filter(term => index.getSpecificity(term) === 0).length,
+      unexplainedTerms.filter(term => index.getSpecificity(term) === 0).length,
     ),
-    offTopicTerms: Math.log1p(
-      contentTerms.filter(
-        term => offTopicTerms.has(term) && getExplanation(term) < 0.9,
-      ).length,
-    ),
-    triviaForm: Number(
-      TRIVIA_PATTERNS.some(pattern => pattern.test(query.text)),
-    ),
-    careContext: Number(query.terms.some(term => careTerms.has(term))),
-    personContext: Number(query.role !== null),
+    offTopicTerms: offTopicLevel,
+    /** Beside an injury, an off-topic word only sets the scene: "hurt my knee at the gym". */
+    offTopicScene:
+      offTopicLevel *
+      Math.max(wording.mentionsBody, Math.sign(wording.harmTerms)),
   };
 }
 
-/** The probability that `guide` answers `query`, from terms alone. */
+/** The probability that the guide of `chunk` answers `query`, from terms alone. */
 export function estimateConfidence(
   index: SearchIndex,
   query: Query,
-  guide: IndexedGuide,
+  chunk: RankedChunk,
 ): number {
-  const signals = measureSignals(index, query, guide);
+  const signals = measureSignals(index, query, chunk);
   const names = Object.keys(signals) as (keyof Signals)[];
   const logOdds =
     INTERCEPT + sumBy(names, name => COEFFICIENTS[name] * signals[name]);

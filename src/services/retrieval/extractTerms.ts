@@ -1,5 +1,6 @@
+import { isEqual } from 'es-toolkit';
 import { getLexicon } from './lexicon';
-import { stemWord } from './tokenize';
+import { splitWords, stemWord } from './tokenize';
 
 const PAIR_WINDOW = 3;
 const PAIR_SEPARATOR = '+';
@@ -29,6 +30,18 @@ export function extractTerms(words: string[]): string[] {
   return terms;
 }
 
+/** The concept that `label` names outright: "heart attack" names one, but "should I move them" does not. */
+export function extractTopicTerm(label: string): string | undefined {
+  const words = splitWords(label);
+  const stems = words.map(stemWord);
+  const isOneConcept =
+    words.length === 1 ||
+    getLexicon()
+      .rulesByFirstStem.get(stems[0] ?? '')
+      ?.some(rule => isEqual(rule.stems, stems));
+  return isOneConcept ? extractTerms(words)[0] : undefined;
+}
+
 /** Unordered pairs of nearby terms, so that "dog bite" matches "bitten by a dog". */
 export function extractPairs(terms: string[]): string[] {
   return terms.flatMap((term, index) =>
@@ -41,6 +54,11 @@ export function extractPairs(terms: string[]): string[] {
           : other + PAIR_SEPARATOR + term,
       ),
   );
+}
+
+/** A guide has this feature when one of its search terms names `term` outright. */
+export function getTopicFeature(term: string): string {
+  return term + PAIR_SEPARATOR + term;
 }
 
 /** The two terms of a pair, or the one term of any other feature. */

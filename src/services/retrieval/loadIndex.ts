@@ -1,5 +1,6 @@
 import { sortBy, uniqBy } from 'es-toolkit';
 import { z } from 'zod';
+import type { Clock } from '../../device/clock';
 import { APP_VERSION } from '../../models/appVersion';
 import type { CatalogEntry } from '../../models/pack';
 import { readPackGuides } from '../../storage/queries/chunks';
@@ -13,6 +14,7 @@ import { INDEXING_LISTS } from './lexicon';
 import { SearchIndex, type IndexData } from './SearchIndex';
 
 const DOCUMENT_KEY = 'searchIndex';
+const TIME_SLICE_MS = 24;
 
 // `data` is trusted once the fingerprint matches; validating it would cost as much as building it.
 const storedIndexSchema = z.object({
@@ -73,24 +75,36 @@ function computeFingerprint(
   );
 }
 
+/** A yield costs up to a frame on a phone, so short steps share one. */
+function createTimeSlicer(clock: Clock): () => Promise<void> {
+  let sliceStartTime = clock.getMonotonicTime();
+  return async () => {
+    if (clock.getMonotonicTime() - sliceStartTime >= TIME_SLICE_MS) {
+      await clock.yieldThread();
+      sliceStartTime = clock.getMonotonicTime();
+    }
+  };
+}
+
 /** Reads the stored index, or builds and stores it when the packs or the app have changed. */
 export async function loadIndex(
   dependencies: IndexDependencies,
 ): Promise<SearchIndex> {
   const { device, scope, storage } = dependencies;
   const { orm } = storage.database;
+  const { englishWords } = device.bundledContent;
   const entries = listIndexedEntries(dependencies);
   const fingerprint = computeFingerprint(dependencies, entries);
   const stored = await readDocument(orm, DOCUMENT_KEY, storedIndexSchema);
   if (stored?.fingerprint === fingerprint) {
-    return new SearchIndex(stored.data);
+    return new SearchIndex(stored.data, englishWords);
   }
   const guides: IndexableGuide[] = [];
   for (const entry of entries) {
     guides.push(...(await readIndexableGuides(dependencies, entry)));
   }
-  const data = await buildIndex(guides, () => device.clock.yieldThread());
+  const data = await buildIndex(guides, createTimeSlicer(device.clock));
   // Not awaited, so that a full disk cannot withhold an answer.
   scope.runTask(() => writeDocument(orm, DOCUMENT_KEY, { fingerprint, data }));
-  return new SearchIndex(data);
+  return new SearchIndex(data, englishWords);
 }

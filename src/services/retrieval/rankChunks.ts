@@ -5,10 +5,11 @@ import { BACKGROUND_SECTION_IDS } from './lexicon/questionForms';
 import type { SearchIndex } from './SearchIndex';
 
 /** A chunk's vector joins unit vectors with these squared weights, so its cosine is this weighted sum. */
-const PART_WEIGHTS = { guide: 0.75, section: 0.15, embedding: 0.1 };
+const PART_WEIGHTS = { guide: 0.82, section: 0.09, embedding: 0.09 };
 /** Added to the section cosine of the section that the form of the question calls for. */
-const SECTION_PRIORS = { intended: 0.3, description: 0.12, specific: 0.04 };
-const BACKGROUND_FACTORS = { description: 0.35, specific: 0.9 };
+const SECTION_PRIORS = { intended: 0.3, description: 0.07, specific: 0.03 };
+/** Scales the background sections, which a description of an emergency must not land on. */
+const BACKGROUND_FACTORS = { description: 0.1, specific: 0.9 };
 /** Applies to steps for children when the question gives no age. */
 const UNSTATED_AGE_FACTOR = 0.8;
 const CANDIDATE_GUIDE_COUNT = 12;
@@ -17,23 +18,30 @@ export interface RankedChunk {
   guide: IndexedGuide;
   section: IndexedSection;
   score: number;
+  /** The guide's relative lead in term cosine over the next topic, from -1 to 1. */
+  margin: number;
+}
+
+interface GuideMatch {
+  guide: IndexedGuide;
+  cosine: number;
 }
 
 /** The cosine of the question's embedding with that of a chunk. */
 export type EmbeddingScorer = (guideId: string, sectionId: string) => number;
 
 export function isForAge(
-  { guide, section }: Pick<RankedChunk, 'guide' | 'section'>,
+  { guide, section }: Record<'guide' | 'section', { ages?: AgeGroup[] }>,
   ageGroup: AgeGroup,
 ): boolean {
   return (section.ages ?? guide.ages)?.includes(ageGroup) ?? true;
 }
 
-function listAllowedSections(guide: IndexedGuide, { age, role }: Query) {
+function listAllowedSections(guide: IndexedGuide, { age, roles }: Query) {
   return guide.sections.filter(
     section =>
       (!age || isForAge({ guide, section }, age.group)) &&
-      (!role || !section.role || section.role === role),
+      (!section.role || roles.length === 0 || roles.includes(section.role)),
   );
 }
 
@@ -54,16 +62,17 @@ function findIntendedSection(
   allowed: IndexedSection[],
   query: Query,
 ) {
-  if (query.triageTargets.length > 0 && !query.isSpecific) {
-    return (
-      allowed.find(({ id }) =>
-        query.triageTargets.includes(`${guide.id}#${id}`),
-      ) ?? findActionSection(guide, allowed)
-    );
-  }
-  return query.intendedSectionIds
+  const namedSection = query.intendedSectionIds
     .map(sectionId => allowed.find(({ id }) => id === sectionId))
     .find(Boolean);
+  if (query.triageTargets.length === 0 || (query.isSpecific && namedSection)) {
+    return namedSection;
+  }
+  return (
+    allowed.find(({ id }) =>
+      query.triageTargets.includes(`${guide.id}#${id}`),
+    ) ?? findActionSection(guide, allowed)
+  );
 }
 
 function scoreSections(guide: IndexedGuide, cosines: number[], query: Query) {
@@ -87,7 +96,7 @@ function scoreSections(guide: IndexedGuide, cosines: number[], query: Query) {
   });
 }
 
-function findCandidateGuides(index: SearchIndex, query: Query) {
+function findCandidateGuides(index: SearchIndex, query: Query): GuideMatch[] {
   const triageGuideIds = query.triageTargets.map(
     target => target.split('#')[0],
   );
@@ -107,6 +116,15 @@ function findCandidateGuides(index: SearchIndex, query: Query) {
         .slice(0, CANDIDATE_GUIDE_COUNT);
 }
 
+/** Guides that split one topic by age do not compete with each other. */
+function computeMargin({ guide, cosine }: GuideMatch, matches: GuideMatch[]) {
+  const rivalCosines = matches
+    .filter(rival => rival.guide !== guide && !(guide.ages && rival.guide.ages))
+    .map(rival => rival.cosine);
+  const rivalCosine = Math.max(0, ...rivalCosines);
+  return (cosine - rivalCosine) / Math.max(cosine, rivalCosine, Number.EPSILON);
+}
+
 /** The chunks of the closest guides that suit the age and role in `query`, best first. */
 export function rankChunks(
   index: SearchIndex,
@@ -118,24 +136,29 @@ export function rankChunks(
     query.sectionFeatures,
     candidates.map(({ guide }) => guide),
   );
+  const scoreChunks = (match: GuideMatch): RankedChunk[] => {
+    const { guide } = match;
+    const margin = computeMargin(match, candidates);
+    // Shared by the guide's chunks, so that an embedder can never displace the action steps.
+    const embeddingCosine = scoreEmbedding
+      ? Math.max(
+          ...guide.sections.map(({ id }) => scoreEmbedding(guide.id, id)),
+        )
+      : 0;
+    const guideScore =
+      PART_WEIGHTS.guide * match.cosine +
+      PART_WEIGHTS.embedding * embeddingCosine;
+    return scoreSections(guide, sectionCosines.get(guide) ?? [], query).map(
+      ({ section, score }) => {
+        const isAgeAssumed =
+          !query.age && !isForAge({ guide, section }, 'adult');
+        const factor = isAgeAssumed ? UNSTATED_AGE_FACTOR : 1;
+        const cosine = guideScore + PART_WEIGHTS.section * score;
+        return { guide, section, margin, score: factor * cosine };
+      },
+    );
+  };
   return candidates
-    .flatMap(({ guide, cosine }) =>
-      scoreSections(guide, sectionCosines.get(guide) ?? [], query).map(
-        ({ section, score }) => {
-          const isAgeAssumed =
-            !query.age && !isForAge({ guide, section }, 'adult');
-          const chunkCosine =
-            PART_WEIGHTS.guide * cosine +
-            PART_WEIGHTS.section * score +
-            PART_WEIGHTS.embedding *
-              (scoreEmbedding?.(guide.id, section.id) ?? 0);
-          return {
-            guide,
-            section,
-            score: chunkCosine * (isAgeAssumed ? UNSTATED_AGE_FACTOR : 1),
-          };
-        },
-      ),
-    )
+    .flatMap(scoreChunks)
     .sort((first, second) => second.score - first.score);
 }

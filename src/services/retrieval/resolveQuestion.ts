@@ -1,22 +1,25 @@
-import { union } from 'es-toolkit';
 import type { RetrievalOptions } from '../../models/retrieval';
-import type { IndexedGuide } from './analyzeGuide';
 import { analyzeQuestion, type Query } from './analyzeQuestion';
-import { AGE_WORDS, type DetectedAge } from './detectAge';
-import { splitFeature } from './extractTerms';
+import { AGE_WORDS } from './detectAge';
+import { isAnsweredBy } from './isAnsweredBy';
 import { getLexicon } from './lexicon';
-import { CONTINUATION_PATTERN } from './lexicon/questionForms';
+import {
+  CONTINUATION_PATTERN,
+  ELLIPSIS_PATTERN,
+} from './lexicon/questionForms';
+import {
+  applyAge,
+  findUpdatedTriageTargets,
+  mergeQueries,
+} from './mergeQueries';
 import { rankChunks } from './rankChunks';
 import type { SearchIndex } from './SearchIndex';
-import { isAnsweredBy } from './selectAnswer';
-import { stemWord } from './tokenize';
 
 /** A line break that no keyboard types. Separates the topic, its latest follow-up and the age in force. */
 const CONTEXT_SEPARATOR = '\u2028';
-const SAME_PERSON_PATTERN = /\b(?:s?hes?|him|his|her|they|them|ahora)\b/;
-const SAME_TOPIC_PATTERN = /\b(?:it|that|s?hes?|him|her|they|them)\b/;
+const PRONOUN_PATTERN = /\b(?<!\b(?:is|does) )it\b/;
 const NEW_PERSON_PATTERN =
-  /^(?:i|im)\b|\b(?:my|mi|me|myself|someone|somebody|alguien)\b/;
+  /^(?:i|im)\b(?!.* (?:s?hes?|him|his|her|they|them)\b)|\b(?:my(?! god)|mi|myself|someone|somebody|alguien)\b/;
 
 export interface ResolvedQuestion {
   query: Query;
@@ -25,47 +28,25 @@ export interface ResolvedQuestion {
 }
 
 function findAnsweringGuide(index: SearchIndex, query: Query) {
-  const guide = rankChunks(index, query)[0]?.guide;
-  return guide && isAnsweredBy(index, query, guide) ? guide : undefined;
+  const [chunk] = rankChunks(index, query);
+  return chunk && isAnsweredBy(index, query, chunk) ? chunk.guide : undefined;
 }
 
-/** Also replaces the age words, so that "baby" no longer draws an adult's question to a baby's guide. */
-function applyAge(query: Query, age: DetectedAge | null): Query {
-  if (!age) {
-    return query;
+function isSamePatient({ age, text }: Query): boolean {
+  return !age && !NEW_PERSON_PATTERN.test(text);
+}
+
+function isFollowUp(index: SearchIndex, query: Query, previous: Query) {
+  const guide = findAnsweringGuide(index, previous);
+  if (!guide) {
+    return false;
   }
-  const ageTerm = stemWord(AGE_WORDS[age.group]);
-  const otherAgeTerms = Object.values(AGE_WORDS)
-    .map(stemWord)
-    .filter(term => term !== ageTerm);
-  const replaceAgeTerms = (features: string[]) =>
-    union(features, [ageTerm]).filter(feature =>
-      splitFeature(feature).every(term => !otherAgeTerms.includes(term)),
-    );
-  return {
-    ...query,
-    age,
-    terms: replaceAgeTerms(query.terms),
-    guideFeatures: replaceAgeTerms(query.guideFeatures),
-    sectionFeatures: replaceAgeTerms(query.sectionFeatures),
-  };
-}
-
-/** The topic chooses the guide; the follow-up chooses the section, unless it only changes the age. */
-function mergeQueries(topic: Query, followUp: Query): Query {
-  const isAgeOnly = followUp.age !== null && followUp.terms.length <= 1;
-  const merged = {
-    ...(isAgeOnly ? topic : followUp),
-    terms: union(topic.terms, followUp.terms),
-    guideFeatures: topic.guideFeatures,
-    role: followUp.role ?? topic.role,
-    isAboutAnimal: topic.isAboutAnimal || followUp.isAboutAnimal,
-    triageTargets: topic.triageTargets,
-  };
-  return applyAge(merged, followUp.age ?? topic.age);
-}
-
-function isFollowUp(index: SearchIndex, query: Query, guide: IndexedGuide) {
+  if (
+    isSamePatient(query) &&
+    findUpdatedTriageTargets(previous, query).length > 0
+  ) {
+    return true;
+  }
   const { genericTerms } = getLexicon();
   const contentTerms = query.terms.filter(term => !genericTerms.has(term));
   const isContinuation = CONTINUATION_PATTERN.test(query.text);
@@ -74,9 +55,7 @@ function isFollowUp(index: SearchIndex, query: Query, guide: IndexedGuide) {
       isContinuation ||
       query.age !== null ||
       query.intendedSectionIds.length > 0 ||
-      /^(?:how (?:long|much|many|often|hard|fast|far)|what (?:now|next|else|(?:do|should) i do))\b/.test(
-        query.text,
-      )
+      ELLIPSIS_PATTERN.test(query.text)
     );
   }
   if (
@@ -85,12 +64,8 @@ function isFollowUp(index: SearchIndex, query: Query, guide: IndexedGuide) {
   ) {
     return false;
   }
-  const ownGuide = findAnsweringGuide(index, query);
-  const refersBack = isContinuation || SAME_TOPIC_PATTERN.test(query.text);
-  return (
-    !ownGuide ||
-    (refersBack && query.isSpecific && !/^what (?:if|about)/.test(query.text))
-  );
+  const refersBack = query.isSpecific && PRONOUN_PATTERN.test(query.text);
+  return refersBack || !findAnsweringGuide(index, query);
 }
 
 function parseContext(index: SearchIndex, text: string) {
@@ -121,14 +96,18 @@ function formatContext(
 
 /** A new topic about the same patient keeps the patient: "my baby is choking", "she stopped breathing". */
 function inheritPatient(index: SearchIndex, query: Query, previous: Query) {
-  if (query.age || NEW_PERSON_PATTERN.test(query.text)) {
-    return query;
-  }
   const inherited = applyAge(
     query,
     previous.age && { ...previous.age, isCertain: false },
   );
-  if (SAME_PERSON_PATTERN.test(query.text)) {
+  // "My daughter" after "my baby".
+  if (previous.age?.group === 'infant' && query.age?.isCertain === false) {
+    return inherited;
+  }
+  if (!isSamePatient(query)) {
+    return query;
+  }
+  if (query.roles.includes('helper')) {
     return {
       ...inherited,
       isAboutAnimal: query.isAboutAnimal || previous.isAboutAnimal,
@@ -148,8 +127,7 @@ export function resolveQuestion(
     return formatContext(applyAge(query, chosenAge), topicText, followUpText);
   }
   const previous = parseContext(index, previousQuestion);
-  const previousGuide = findAnsweringGuide(index, previous.query);
-  if (previousGuide && isFollowUp(index, query, previousGuide)) {
+  if (isFollowUp(index, query, previous.query)) {
     const merged = applyAge(mergeQueries(previous.query, query), chosenAge);
     return formatContext(merged, previous.topicText, question);
   }

@@ -7,8 +7,9 @@ import type { SearchIndex } from './SearchIndex';
 import { splitWords } from './tokenize';
 
 const MAX_RESULTS = 12;
-const MAX_COMPLETIONS = 5;
-const MIN_SCORE_SHARE = 0.3;
+const MAX_COMPLETIONS = 3;
+const MIN_WHOLE_WORD_LENGTH = 4;
+const MIN_SCORE_SHARE = 0.25;
 
 /** The most frequent content words that start with `prefix`. */
 function listCompletions(index: SearchIndex, prefix: string): string[] {
@@ -26,24 +27,36 @@ function listCompletions(index: SearchIndex, prefix: string): string[] {
 
 /** One query for each reading of the last word, which may be half typed. */
 function listQueries(index: SearchIndex, words: string[]): Query[] {
-  const lastWord = words[words.length - 1] ?? '';
-  const completions = listCompletions(index, lastWord);
-  const isComplete =
-    completions.length === 0 ||
-    index.listWords(lastWord.charAt(0)).some(entry => entry[0] === lastWord);
-  const isCompleteTerm = isComplete && extractTerms([lastWord]).length > 0;
-  const endings = [
-    ...(isComplete ? [lastWord] : []),
-    ...(isCompleteTerm && lastWord.length > 4 ? [] : completions),
-  ];
+  const lastWord = words.at(-1) ?? '';
+  const isLibraryWord = index
+    .listWords(lastWord.charAt(0))
+    .some(entry => entry[0] === lastWord);
+  const completions =
+    isLibraryWord && lastWord.length >= MIN_WHOLE_WORD_LENGTH
+      ? []
+      : listCompletions(index, lastWord);
+  const endings =
+    isLibraryWord || completions.length === 0
+      ? [lastWord, ...completions]
+      : completions;
   return endings.map(ending =>
     analyzeQuestion(index, [...words.slice(0, -1), ending].join(' ')),
   );
 }
 
+/** Only guides that mention the word being typed, so that each keystroke narrows the list. */
+function findChunks(index: SearchIndex, query: Query): RankedChunk[] {
+  const lastTerm =
+    query.terms.filter(term => index.getSpecificity(term) > 0).at(-1) ?? '';
+  return rankChunks(index, query).filter(
+    ({ guide }) =>
+      query.triageTargets.length > 0 || index.getStrength(guide, lastTerm) > 0,
+  );
+}
+
 function matchesTitle(title: string, words: string[]): boolean {
-  const titleWords = splitWords(title);
-  return words.every(word => titleWords.some(other => other.startsWith(word)));
+  const titleText = ` ${splitWords(title).join(' ')}`;
+  return words.every(word => titleText.includes(` ${word}`));
 }
 
 /** Guides whose title matches come first. Unlike the assistant, this lists weak matches too. */
@@ -56,12 +69,12 @@ export function searchGuides(
     return [];
   }
   const chunks = listQueries(index, words)
-    .flatMap(query => rankChunks(index, query))
+    .flatMap(query => findChunks(index, query))
     .sort((first, second) => second.score - first.score);
   const minScore = MIN_SCORE_SHARE * (chunks[0]?.score ?? 0);
   const titleChunks = index.guides
     .filter(guide => matchesTitle(guide.title, words))
-    .flatMap((guide): RankedChunk[] => {
+    .flatMap((guide): Omit<RankedChunk, 'margin'>[] => {
       const bestChunk = maxBy(
         chunks.filter(chunk => chunk.guide === guide),
         chunk => chunk.score,

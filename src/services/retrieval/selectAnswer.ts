@@ -1,8 +1,8 @@
-import { uniq } from 'es-toolkit';
+import { takeWhile, uniq, uniqBy } from 'es-toolkit';
 import { AGE_GROUPS, type AgeGroup } from '../../models/guide';
 import type { IndexedGuide } from './analyzeGuide';
 import type { Query } from './analyzeQuestion';
-import { estimateConfidence } from './estimateConfidence';
+import { isAnsweredBy } from './isAnsweredBy';
 import {
   isForAge,
   rankChunks,
@@ -13,14 +13,9 @@ import type { SearchIndex } from './SearchIndex';
 
 const CHUNK_COUNT = 5;
 const RUNNER_UP_COUNT = 3;
-const MIN_CONFIDENCE = 0.5;
-/** Someone who may not be breathing is answered on far less evidence. */
-const MIN_TRIAGE_CONFIDENCE = 0.05;
 /** Shares of the best score. */
-const MIN_SUBSTITUTE_SHARE = 0.8;
-const MIN_RUNNER_UP_SHARE = 0.55;
-/** Their medical guides describe a hazard, not treatment, so they hold for animals too. */
-const HAZARD_PACK_IDS = ['disasters', 'preparation', 'mechanical'];
+const MIN_SUBSTITUTE_SHARE = 0.7;
+const MIN_RUNNER_UP_SHARE = 0.5;
 
 export type Selection =
   | { kind: 'noGuidance'; relatedPackIds: string[] }
@@ -30,22 +25,6 @@ export type Selection =
       runnerUpGuideIds: string[];
       otherAgeGroups: AgeGroup[];
     };
-
-export function isAnsweredBy(
-  index: SearchIndex,
-  query: Query,
-  guide: IndexedGuide,
-): boolean {
-  const isHumanTreatment =
-    guide.medical && !HAZARD_PACK_IDS.includes(guide.packId);
-  if (query.isAboutAnimal && isHumanTreatment) {
-    return false;
-  }
-  return (
-    estimateConfidence(index, query, guide) >=
-    (query.triageTargets.length > 0 ? MIN_TRIAGE_CONFIDENCE : MIN_CONFIDENCE)
-  );
-}
 
 /** The ages, other than the assumed one, whose answer is a different chunk. */
 function findOtherAgeGroups(
@@ -66,7 +45,7 @@ function findOtherAgeGroups(
       other.section !== best.section &&
       (other.guide === best.guide || !isForAge(best, group)) &&
       (other.guide === best.guide || other.guide.ages) &&
-      isAnsweredBy(index, ageQuery, other.guide)
+      isAnsweredBy(index, ageQuery, other)
     );
   });
 }
@@ -96,14 +75,13 @@ export function selectAnswer(
     installedPackIds.includes(guide.packId);
   const termChunks = rankChunks(index, query);
   const minScore = MIN_SUBSTITUTE_SHARE * (termChunks[0]?.score ?? 0);
-  const closeGuides = uniq(
-    termChunks
-      .filter(({ score }) => score >= minScore)
-      .map(({ guide }) => guide),
+  const closeChunks = uniqBy(
+    termChunks.filter(({ score }) => score >= minScore),
+    ({ guide }) => guide,
   );
-  const answeringGuides = closeGuides.filter(guide =>
-    isAnsweredBy(index, query, guide),
-  );
+  const answeringGuides = takeWhile(closeChunks, chunk =>
+    isAnsweredBy(index, query, chunk),
+  ).map(({ guide }) => guide);
   const chunks = (
     scoreEmbedding ? rankChunks(index, query, scoreEmbedding) : termChunks
   ).filter(({ guide }) => isInstalled(guide));

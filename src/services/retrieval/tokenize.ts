@@ -3,31 +3,11 @@ import QuickLRU from 'quick-lru';
 import { stemmer } from 'stemmer';
 
 /** Words whose Porter stem collides with an unrelated word, such as "generator" with "general". */
-const STEM_EXCEPTIONS = new Map(
-  Object.entries({
-    aed: 'aed',
-    anime: 'anime',
-    canned: 'canned',
-    cans: 'canned',
-    conscious: 'conscious',
-    dressing: 'dressing',
-    dressings: 'dressing',
-    fitness: 'fitness',
-    fitting: 'fitting',
-    generator: 'generator',
-    generators: 'generator',
-    lighter: 'lighter',
-    medication: 'medication',
-    medications: 'medication',
-    meds: 'meds',
-    papers: 'papers',
-    pinned: 'pinned',
-    responsive: 'responsive',
-    severed: 'severed',
-    several: 'several',
-    tired: 'tired',
-    woods: 'woods',
-  }),
+const UNSTEMMED_WORDS = new Set(
+  `accidentally activated adjuster aed alternator anime ante apartment ate canned compress conscious consumer
+  contraction downed dressing extinguisher fitness fitting generator inhaler kms lighter lodging medication meds
+  mobile naturalization ors papers pinned positive radiator reliever remover responsive sanitation sanitiser
+  sanitizer seasonal several severed tired ventilator woods`.split(/\s+/),
 );
 
 const stemCache = new QuickLRU<string, string>({ maxSize: 10_000 });
@@ -45,10 +25,16 @@ export function splitWords(text: string): string[] {
   );
 }
 
+/** The cache holds words from the user's questions, so a wipe clears it. */
+export function clearStemCache(): void {
+  stemCache.clear();
+}
+
 export function stemWord(word: string): string {
   let stem = stemCache.get(word);
   if (stem === undefined) {
-    stem = STEM_EXCEPTIONS.get(word) ?? stemmer(word);
+    const forms = [word, word.replace(/s$/, '')];
+    stem = forms.find(form => UNSTEMMED_WORDS.has(form)) ?? stemmer(word);
     stemCache.set(word, stem);
   }
   return stem;

@@ -4,9 +4,12 @@ import { SPANISH_SYNONYMS } from './spanish';
 import { BROADER_TERMS, SYNONYMS } from './synonyms';
 import {
   AMBIGUOUS_WORDS,
+  BODY_WORDS,
   CARE_WORDS,
+  EMERGENCY_WORDS,
   FILLER_WORDS,
   GENERIC_WORDS,
+  HARM_WORDS,
   OFF_TOPIC_WORDS,
   STOP_WORDS,
 } from './wordClasses';
@@ -76,7 +79,10 @@ export const getLexicon = once(() => {
     stopTerms: new Set(parseStems(STOP_WORDS)),
     genericTerms: new Set(parseStems(GENERIC_WORDS)),
     ambiguousTerms: new Set(parseStems(AMBIGUOUS_WORDS)),
+    emergencyTerms: new Set(parseStems(EMERGENCY_WORDS)),
     careTerms: new Set(parseStems(CARE_WORDS)),
+    harmTerms: new Set(parseStems(HARM_WORDS)),
+    bodyTerms: new Set(parseStems(BODY_WORDS)),
     offTopicTerms: new Set(parseStems(OFF_TOPIC_WORDS)),
   };
 });

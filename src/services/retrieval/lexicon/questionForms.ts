@@ -6,7 +6,7 @@ export const SECTION_INTENTS: [sectionId: string, pattern: RegExp][] = [
   ],
   [
     'get-help',
-    /\b(?:when|should|need|does|do i)\b.*\b(?:(?:see|call|seek|go to|get|need|require|take \w+ to)s? (?:an? |the |for )?(?:doctor|hospital|ambulance|er|911|999|emergency|medical|professional|stitches))\b|\bwhen to worry\b/,
+    /\b(?:when|should|what|which|does|do i)\b.*\b(?:(?:see|call|seek|go to|get|need|require|take (?:\w+ ){1,2}to)s? (?:an? |the |for )?(?:doctor|hospital|ambulance|er|911|999|emergency|medical|professional|stitches))\b|\bwhen to worry\b/,
   ],
   [
     'never',
@@ -14,7 +14,7 @@ export const SECTION_INTENTS: [sectionId: string, pattern: RegExp][] = [
   ],
   [
     'recognise',
-    /\b(?<!(?:has|have|having|shows?|showing|with|no) (?:\w+ ){0,2})(?:signs?|symptoms?|sintomas?)\b|\b(?:recogni[sz]e|identify|(?:tell|know|determine|check|assess) (?:if|whether)|difference between|saber si)\b|^what does .* (?:look|feel) like/,
+    /\b(?<!(?:has|have|having|shows?|showing|with|no) (?:\w+ ){0,2})(?:signs?|symptoms?|sintomas?)\b|\b(?:recogni[sz]e|identify|(?:tell|know|determine|check|assess) (?:if|whether)|how (?:do|can|would) (?:i|you) (?:know|tell)|difference between|saber si)\b|^what does .* (?:look|feel) like/,
   ],
   [
     'before',
@@ -34,20 +34,37 @@ export const BACKGROUND_SECTION_IDS = [
 
 /** Asks for the steps as a whole, whatever else the question says. */
 export const ACTION_REQUEST_PATTERN =
-  /\b(?:what (?:\w+ ){1,4}do|what to do|what now|what (?:steps|actions?)|be done|first aid|treat\w*|help|que hago|que hacer)\b/;
+  /\b(?:what (?:\w+ ){1,4}do|what to do|what now|what (?:steps|actions?)|be done|first aid|treat\w*|help|save|que hago|que hacer)\b/;
+
+/** Asks for advice, as opposed to a fact or a service. */
+export const ADVICE_PATTERN =
+  /\b(?:what (?:do|should|can|must|would) (?:i|you|we|u) do|what to do|what (?:should be done|happens if|if|steps)|should(?: not)? (?:you|a|an|the|someone)|during|que hago|que hacer)\b/;
 
 export const QUESTION_PATTERN =
-  /\b(?:how|when|where|which|why|what|should|can (?:i|you|we)|is it|do i|como|cuant[oa]s?|cuando|donde|puedo)\b|^(?:can|is|are|does|do|will)\b/;
+  /\b(?:how|when|where|which|why|what|should|can (?:i|you|we)|is it|do i|como|cuant[oa]s?|cuando|donde|puedo)\b|^(?:can|is|are|does|do|will)\b(?! not)/;
 
-/** Asks for a fact about the world, or gives a command to a general assistant. */
-export const TRIVIA_PATTERNS = [
+/** Trivia, commands to a general assistant, pest control and how to do harm. */
+export const OFF_TOPIC_PATTERNS = [
+  /\bhow (?:to|(?:do|can) (?:i|you)) (?:kill|poison|choke|strangle|stab|drown|electrocute|knock out|get rid of|exterminate|attract|catch) (?:an? |the |my )?(?:some(?:one|body)|person|people|wife|husband|rats?|mice|mouse|ants?|spiders?|bees?|wasps?|bugs?|snakes?|fleas?|flies)\b(?! (?:s )?(?:bite|sting|venom))/,
+  /\b(?:boiling|melting|freezing) point\b|^(?:do|are) you (?:have any|like|a|an|real)\b/,
   /^(?:who|whos)\b(?! (?:do|should|can|to|qualif|pays|is (?:most |more )?(?:at|eligible)))/,
   /\b(?:when|where|what|why|how|which)(?: \w+){0,3} (?:did|was|were) (?:the|it|they)\b|^(?:when|where|why|how|what) (?:did|was|were)\b/,
-  /\b(?:what year|in the world|of all time|ever recorded|(?:1[5-9]|20)\d\d(?! ?m[gl])|come from|stand for|made (?:of|from)|named|located|meaning of|definition|define|the word|in (?:spanish|french|german|italian|latin)|how do you say|facts?)\b/,
+  /\b(?:what year|in the world|of all time|ever recorded|(?:1[5-9]|20)\d\d(?! ?m[gl])|come from|made (?:of|from)|names?|named|located$|called$|world record|meaning of|definition|define|the word|in (?:spanish|french|german|italian|latin)|how do you say|facts?)\b/,
   /\bhow many (?:people|\w+ (?:are there|are in|does an?|do \w+ have|occur|happen))\b/,
-  /\b(?:how|where|why) (?:do|does|are|is) (?:\w+ ){1,3}(?:form(?:ed)?|made|measured|created|live|occur|reproduce|produced)\b|^what do(?:es)? (?!i |we |you )(?:\w+ ){1,2}eat\b/,
+  /\b(?:how|how long|where|why) (?:do|does|are|is) (?:\w+ ){1,3}(?:form(?:ed)?|made|measured|created|live|occur|reproduce|produced|generated)\b|^what do(?:es)? (?!i |we |you )(?:\w+ ){1,2}eat\b/,
   /^(?:please |can you |could you )?(?:play|book|order|set|schedule|add|remind|cancel|rename|draw|write|convert|recommend)\b/,
 ];
+
+/** Each captures the medicine whose dose is asked for. */
+export const DOSE_PATTERNS = [
+  /^(?:what (?:\w+ ){0,4}|\w+ )?(?:dose|dosage) of ([a-z]+)/,
+  /^(?:what (?:\w+ ){0,3})?([a-z]+) (?:dose|dosage|dosing)\b(?! of)/,
+  /\bhow (?:much|many) (?:\w+ of )?([a-z]+) (?:\w+ ){1,4}(?:take|give|inject)\b/,
+];
+
+/** A question with no topic of its own. */
+export const ELLIPSIS_PATTERN =
+  /^(?:how (?:long|much|many|often|hard|fast|far)|what (?:now|next|else|(?:do|should) i do))\b/;
 
 /** Opens a question that continues the previous one. */
 export const CONTINUATION_PATTERN =

@@ -30,7 +30,7 @@ blood: sangre
 wound: herida
 cut: corte, corto, cortada, cortadura
 infect: infectada, infectado, infeccion, infecto
-burn: quemadura, queme, quemo, quemado, quemada, quema, quemando
+burn: quemadura, queme, quemo, quemado, quemada, quema
 break: roto, rota, rompio, rompi, quebro, quebre, quebrado, quebrada
 fracture break bone: fractura, fracturo
 sprain: esguince, torci, torcio, torcedura, doble tobillo
@@ -101,8 +101,39 @@ boil: hervir, hirviendo, hiervo
 purify: purificar, purifico, potabilizar, desinfectar, desinfecto
 store: guardar, almacenar, guardo
 food: comida, alimento
+meat food: carne
+piece: pedazo, trozo
+blue: morado, morada, azul
+speak: hablar, habla
+pull: sacamos, saque, sacaron
+firemaking fire: hacer fuego, encender fuego, hago fuego
+missing child: nino perdido, nina perdida, perdio hijo, perdio hija
+move: mover, mueve
+side: lado
+mouth droop: boca torcida, torcio boca, boca chueca
+oil: aceite
+hot: caliente
+knife: cuchillo
+kitchen: cocina
+stove: estufa
+roof: techo
+ladder: escalera
+sweat: suda, sudando, sudor
+confused: confundido, confundida
+stuck: atorado, atorada, atascado
+coin: moneda
+start: arranca, arrancar
+high: alta, alto
+low: baja
+severe: grave, fuerte
+deep: profunda, profundo
+rash: sarpullido
+road: carretera, calle
+time: tiempo
+want: quiero, quiere
+ablaze fire: quemando, incendiando, en llamas, prendio fuego
 fridge: refrigerador, nevera, refri, heladera
-fire: fuego, incendio, incendiando
+fire: fuego, incendio
 wildfire fire: incendio forestal
 smoke: humo
 smell: huele, olor

@@ -3,19 +3,23 @@
  * The longest variant wins. Inflections and filler words need not be listed.
  */
 export const SYNONYMS = `
-not: no, cannot, cant, wont, dont, doesnt, didnt, isnt, arent, wasnt, hasnt, havent, couldnt, wouldnt, aint, without, unable to, lack of
-apnea: not breathing, stop breathing, quit breathing, not longer breathing, no longer breathing, no breathing, isnt breathing, aint breathing, doesnt breathe, wont breathe, nonbreathing, non breathing, not seem to breathing, not appear to breathing, not think breathing, dont think breathing, cannot feel breathing, cannot see breathing, cannot hear breathing, breathing stopped, not moving or breathing, not taking breaths, no sign of breathing, no sign of life, respiratory arrest, agonal, no pulse, not pulse, cannot find pulse, cannot feel pulse, without pulse, pulseless, no heartbeat, heart stopped, heart not beating, lifeless
+not: no, cannot, couldnt, wouldnt, shouldnt, without, unable to, lack of, not choking, not drowning
+apnea: not breathing, stop breathing, quit breathing, no longer breathing, no breathing, nonbreathing, non breathing, breathing stopped, not moving or breathing, not taking breaths, no sign of breathing, no sign of life, respiratory arrest, agonal, no pulse, not pulse, cannot find pulse, cannot feel pulse, without pulse, pulseless, no heartbeat, heart stopped, heart not beating, lifeless
 unconscious apnea: not responding or breathing, not breathing or responding, not conscious or breathing, not awake or breathing, not waking or breathing
-dyspnea: cannot breathe, can not breathe, unable to breathe, trouble breathing, difficulty breathing, difficulty in breathing, breathing difficulty, breathing problem, struggling to breathe, struggling for breath, hard to breathe, hardly breathe, barely breathe, short of breath, shortness of breath, out of breath, breathless, cannot catch breath, cannot get air, fighting for breath, hard time breathing, laboured breathing
-unconscious: unresponsive, non responsive, nonresponsive, not responsive, not responding, no response, stop responding, not conscious, lost consciousness, lose consciousness, loss of consciousness, not wake, cannot wake, not waking, out cold, comatose, not come round, not coming round, not get up or respond
-conscious: responsive, awake
+dyspnea: cannot breathe, unable to breathe, trouble breathing, difficulty breathing, difficulty in breathing, breathing difficulty, breathing problem, struggling to breathe, struggling for breath, hard to breathe, hardly breathe, barely breathe, short of breath, shortness of breath, out of breath, breathless, cannot catch breath, cannot get air, fighting for breath, hard time breathing, laboured breathing
+unconscious: unresponsive, non responsive, nonresponsive, not responsive, not responding, no response, stop responding, not conscious, not awake, lost consciousness, lose consciousness, loss of consciousness, not wake, cannot wake, not waking, out cold, comatose, not come round, not coming round, not get up or respond, nothing happens when shake, not get to open eyes, cannot get to open eyes, cannot get to wake, cannot rouse, not reacting
+conscious: responsive, awake, not unconscious, not lose consciousness, not pass out
+breathe: not stop breathing
+unconscious breathe: breathing again, started breathing
+gasp: breathing strangely, breathing funny, breathing weird, breathing oddly, breathing abnormally, abnormal breathing, irregular breathing
+cavein building: building collapse, collapsed building, house collapse, collapsed house, roof collapse, ceiling collapse, wall collapse
 faint: pass out, black out, syncope, keel over, swoon
 dizzy: lightheaded, light headed, woozy, giddy
 cpr: cardiopulmonary resuscitation, resuscitate, resuscitation, c p r, see pr
 cpr compression: chest compression, push on chest, pump chest, heart massage
 cpr rescuebreath: mouth to mouth, rescue breath, kiss of life, artificial respiration, artificial ventilation, mouth to nose
 cardiacarrest: cardiac arrest
-aed: defibrillator, defib, defibrillation, automated external defibrillator, aeds
+aed: defibrillator, defib, defibrillation, automated external defibrillator
 heartattack: heart attack, myocardial infarction, cardiac event
 heatstroke heat: heat stroke, sunstroke, sun stroke, heatstroke
 heatwave heat: heat wave, heatwave
@@ -32,13 +36,15 @@ asthma: asthmatic
 allergy: allergic, allergen
 anaphylaxis: anaphylactic, anaphylactic shock
 epipen: epi pen, epinephrine, adrenaline, auto injector, autoinjector
-naloxone: narcan, nar can
+naloxone: narcan
 opioid: opiate, narcotic
 overdose: od, oded, over dose
 bleed: bled, haemorrhage, hemorrhage, blood loss, lose blood, loss of blood, bloody
+blood bleed: much blood, lot of blood, blood everywhere, blood all over, covered in blood, blood coming, blood pouring, pouring blood, blood not stop
+blood bleed spurt: blood shooting, blood spurting, blood squirting, blood gushing, blood spraying, blood pumping
 nosebleed nose bleed: nosebleed, nose bleed, bloody nose, bleeding nose, bleeding from nose, epistaxis
-tourniquet: turniket, tornaquet, turn a kit
-vomit: throw up, threw up, thrown up, puke, barf, spew, emesis, retch
+tourniquet: turniket, tornaquet
+vomit: throw up, threw up, thrown up, puke, barf, spew, emesis, retch, cannot keep anything down, cannot keep water down, cannot keep food down, cannot keep fluids down
 nausea: nauseous, nauseated, queasy
 diarrhea: diarrhoea, loose motion, loose stool
 stomach: tummy, belly, abdomen, abdominal, gut
@@ -46,7 +52,7 @@ poo: poop, faeces, feces, stool, excrement
 urine: pee, urinate, wee
 pain: hurt, ache, painful, sore, agony
 injury: injure
-swell: swollen, puffy, puff up, inflamed, inflammation
+swell: swollen, puffy, puffed up, puffing up, inflamed, inflammation
 break: broke, broken, snapped, busted
 breakdown: broke down, broken down, break down
 fracture break bone: fracture
@@ -59,12 +65,63 @@ sunburn: sun burn, sunburnt
 frostbite: frost bite, frostbitten, frost bitten, frostnip
 hypothermia: hypothermic
 freeze: froze, frozen
-fall: fell, fallen, tumble
+fall: fell, fallen, tumble, slip, trip over
+hit: whack, smack, bash, bonk, slam
+splash: splatter, spatter
+rinse: irrigate, wash out, flush out
+gunshot: gun shot, got shot
+outside: outdoors
+inside: indoors
+nitroglycerin: nitro, nitroglycerine
+superglue: super glue
+electric voltage: volt, voltage
+stove: hob, cooker, burner, stovetop
+pan: skillet, saucepan, wok
+needle: syringe
+spurt: squirt, gush
+jerk: flail, thrash
+stumble: stagger
+blue: bluish, cyanosis, cyanotic
+pale: ashen, pallor
+droop: sag, lopsided, droopy
+paralysis: paralysed, paralyzed
+immobilise: immobilize, immobilization, immobilisation, stabilise, stabilize
+elevate: raise
+manoeuvre: maneuver
+jewellery: jewelry
+centre: center
+litre: liter
+headache: head ache
+speak: speech
+die: dying, died
+extinguisher extinguish: extinguisher
+contraceptive: birth control, morning after pill
+bloodpressure: blood pressure, hypertension
+ailment: sleep apnea, sleep apnoea, common cold, cold sore, head cold, runny nose, stuffy nose, sore throat, pink eye, ear infection, athlete foot, kidney stone, hair loss, hair falling out
+toddler child: toddler, preschooler
+teenager adult: teenager, teen
+wheeze: wheezy
+itch: itchy
+dive: dove
+foreign eye: something in eye, something stuck in eye, something out of eye, something flew in eye, something flew into eye
+birth baby: gave birth, give birth, given birth, childbirth, deliver baby
+firemaking fire: make fire, build fire, light fire, to start fire, how start fire, fire starting, fire lighting, get fire going
+amount: how much, how many
+perperson: per person
+labour baby: baby coming, having baby now, having baby right now
+concussion: knocked out cold
+missing child: lost child, lost kid, lost son, lost daughter, lost toddler, child gone missing
+runover car: run over by, got run over, ran over by
+runover: run over
+inject drug: shot up, shooting up
+nowater water: no water, without water, out of water, need water, nothing to drink
+ruined: lost everything
+relationship: break up, broke up, breakup
 swallow: ingest, ingestion, gulp
 eat: ate, eaten, consume
 drink: drank
 drink safe: drinkable, potable
-inhale: breathe in, inhalation
+inhale: breathe in, to not breathe, inhalation
 poison: toxic, toxin, toxicity
 venom: venomous, envenomation
 foodpoisoning: food poisoning, foodborne illness
@@ -82,12 +139,13 @@ shake: shook, tremble, shaky
 confused: disoriented, disorientated, delirious, incoherent, not making sense
 sleepy: drowsy, lethargic, groggy
 electric: electrical, electricity
-electric shock: electrocute, electrocution, zapped
+electric shock: electrocute, electrocution, zapped, got shocked, get shocked, shocked by
 outlet: socket
 powerline: power line, power cable, overhead line, electric line, powerline
-outage power: power outage, power cut, blackout, power failure, power out, power went out, power goes out, power gone, power off, power went off, no power, without power, no electricity, without electricity, lost power, lose power, power loss, electricity out, electricity went out, lights out, lights went out, outage, powercut
+outage power: power outage, power cut, blackout, power failure, power out, power went out, power goes out, power gone, power off, power went off, no power, without power, no electricity, without electricity, lost power, lose power, power loss, electricity out, electricity goes out, electricity off, electricity goes off, power goes off, lights go out, electricity went out, lights out, lights went out, outage, powercut
 fridge: refrigerator, refrigerate, refrigeration
 purify: disinfect, sterilise, sterilize, purification, sanitise, sanitize
+sanitiser: sanitizer
 seawater water: sea water, salt water, ocean water, saltwater, seawater
 rain water: rainwater
 flood water: floodwater
@@ -150,8 +208,8 @@ antihistamine: anti histamine
 hayfever: hay fever
 fever: feverish, febrile, pyrexia, high temperature, burning up, running temperature
 temperature: temp
-suicide: suicidal, kill myself, kill himself, kill herself, kill themselves, end life, end all, take own life, want to die, wanna die, not want to live, not want to alive, unalive, kms
-selfharm: self harm, harm myself, harm herself, harm himself
+suicide: suicidal, kill myself, kill himself, kill herself, kill themselves, end life, end all, take own life, want to die, wanna die, not want to live, not want to alive, not want to exist, cannot take anymore, hang myself, hang himself, hang herself, better off dead, better off without, cannot go on, not want to here, not want here, ending things, want all to stop, want all to end, unalive, kms
+selfharm: self harm, to hurt myself, about hurting myself, of hurting myself, to hurt himself, to hurt herself, harm myself, harm herself, harm himself
 hotdog: hot dog
 gobag kit: go bag, grab bag, bug out bag, bugout bag
 firstaid: first aid, first aider, first responder
@@ -167,8 +225,8 @@ survive: survival
 evacuate: evac
 severe: severely
 baby: infant, newborn, new born, neonate
-child: children, kid, toddler, son, daughter, boy, girl, paediatric, pediatric, preschooler, grandson, granddaughter, childs, kiddo
-adult: grown up, grown man, grown woman, man, woman, men, women, husband, wife, dad, father, mum, mom, mother, grandma, grandpa, grandmother, grandfather, grandad, granny, nan, uncle, aunt, teenager, teen, guy, lady, boyfriend, girlfriend
+child: children, kid, son, daughter, boy, girl, paediatric, pediatric, grandson, granddaughter, childs, kiddo
+adult: grown up, grown man, grown woman, man, woman, men, women, husband, wife, dad, father, mum, mom, mother, grandma, grandpa, grandmother, grandfather, grandad, granny, nan, uncle, aunt, guy, lady, boyfriend, girlfriend
 friend: buddy, mate, partner, coworker, co worker, colleague, neighbour, neighbor, roommate, brother, sister, cousin, companion, stranger, bystander
 elderly: senior, older person, old person, older adult
 `;
@@ -182,19 +240,25 @@ animal: raccoon, fox, skunk, squirrel, monkey, coyote, rat, rodent, possum, wolf
 dog: puppy, pitbull, pit bull, rottweiler, labrador
 cat: kitten
 pet: hamster, parrot, guinea pig, ferret
-livestock: cattle, cow, sheep, goat, pig, herd, poultry, hen, donkey, alpaca, llama, pony
-opioid: heroin, fentanyl, fent, oxycodone, oxy, oxycontin, percocet, morphine, methadone, tramadol, codeine, vicodin, hydrocodone, dilaudid
+livestock: cattle, cow, sheep, goat, pig, herd, poultry, hen, donkey, alpaca, pony
+opioid: heroin, fentanyl, fent, oxycodone, oxy, oxycontin, percocet, perc, morphine, methadone, tramadol, codeine, vicodin, hydrocodone, dilaudid
 chemical: acid, alkali, lye, solvent, caustic, corrosive, ammonia, paint thinner, turpentine, acetone
+antiseptic: neosporin, bacitracin, savlon, dettol, betadine, peroxide, polysporin
+electrolyte: gatorade, powerade, lucozade, pedialyte, dioralyte
+drug: cocaine, meth, methamphetamine, ecstasy, mdma, ketamine, amphetamine, lsd, stimulant, sedative, hallucinogen, cannabis, marijuana
+pill: xanax, valium, ambien, adderall, lisinopril, metformin, gabapentin, zoloft, prozac, lexapro, sertraline, melatonin, antidepressant, benzodiazepine
+muscle: hamstring, groin, tendon
+appliance: toaster, kettle, microwave, hairdryer, charger, lamp, washing machine
 cleaner: detergent, dishwasher tablet, dishwasher pod, tide pod, laundry pod, washing liquid, windex, lysol, drano, fabric softener
 pesticide: insecticide, herbicide, weedkiller, weed killer, fungicide, roundup, organophosphate
 nut: peanut, cashew, walnut, almond, pistachio, hazelnut
 shellfish: shrimp, prawn, crab, lobster
-alcohol: vodka, whisky, whiskey, beer, wine, liquor, booze, tequila, drunk
-food: meat, egg, cheese, yogurt, yoghurt, leftovers, mayonnaise, mayo, groceries, beef, pork, sausage, sandwich, bread
+alcohol: vodka, whisky, whiskey, beer, wine, liquor, booze, tequila, drunk, intoxicated
+food: meat, egg, cheese, yogurt, yoghurt, leftovers, mayonnaise, mayo, groceries, beef, pork, sausage, sandwich, bread, popcorn, bacon
 bone: femur, tibia, collarbone, clavicle, pelvis, pelvic, rib
 arm: forearm, elbow
 leg: thigh, shin, calf
-finger: thumb, fingertip, pinky, knuckle
+finger: thumb, fingertip, fingernail, pinky, knuckle
 hand: palm
 eye: eyeball, eyelid, cornea
 nose: nostril, nasal

@@ -37,7 +37,7 @@ export const TRIAGE_RULES: TriageRule[] = [
     targets: ['drowning'],
   },
   {
-    conditions: ['apnea', 'water', 'pull under fall face'],
+    conditions: ['apnea', 'water', 'pull drag under fall face found'],
     targets: ['drowning'],
   },
   {
@@ -65,6 +65,18 @@ export const TRIAGE_RULES: TriageRule[] = [
   { conditions: ['unconscious collapse', 'gasp'], targets: CPR_GUIDES },
   { conditions: ['unconscious', 'dyspnea'], targets: CPR_GUIDES },
   {
+    conditions: ['dyspnea wheeze', 'sting allergy hives'],
+    targets: ['anaphylaxis'],
+  },
+  {
+    conditions: ['dyspnea', 'eat', 'nut shellfish swell rash itch'],
+    targets: ['anaphylaxis'],
+  },
+  {
+    conditions: ['dyspnea', 'swallow eat'],
+    targets: ['choking-adult', 'choking-infant', 'poisoning'],
+  },
+  {
     conditions: ['unconscious', 'diabetes hypoglycemia insulin'],
     targets: ['low-blood-sugar#unresponsive'],
   },
@@ -72,5 +84,8 @@ export const TRIAGE_RULES: TriageRule[] = [
     conditions: ['unconscious', 'breathe', 'spine neck fall crash head'],
     targets: ['recovery-position#spine'],
   },
-  { conditions: ['unconscious', 'breathe'], targets: ['recovery-position'] },
+  {
+    conditions: ['unconscious faint collapse', 'breathe'],
+    targets: ['recovery-position'],
+  },
 ];

@@ -1,0 +1,83 @@
+import { compact, difference } from 'es-toolkit';
+import type { IndexedGuide } from './analyzeGuide';
+import type { Query } from './analyzeQuestion';
+import { estimateConfidence } from './estimateConfidence';
+import { extractTerms } from './extractTerms';
+import { getLexicon } from './lexicon';
+import { DOSE_PATTERNS, OFF_TOPIC_PATTERNS } from './lexicon/questionForms';
+import type { RankedChunk } from './rankChunks';
+import type { SearchIndex } from './SearchIndex';
+
+const MIN_CONFIDENCE = 0.45;
+/** Someone who may not be breathing is answered on far less evidence. */
+const MIN_TRIAGE_CONFIDENCE = 0.05;
+/** Their medical guides describe a hazard, not treatment, so they hold for animals too. */
+const HAZARD_PACK_IDS = ['disasters', 'preparation', 'mechanical'];
+
+/** No guide treats animals, so one that is hurt or ill gets no answer. */
+function isUnsafeForAnimal(
+  index: SearchIndex,
+  query: Query,
+  guide: IndexedGuide,
+) {
+  if (!query.isAboutAnimal) {
+    return false;
+  }
+  if (guide.medical) {
+    return !HAZARD_PACK_IDS.includes(guide.packId);
+  }
+  const { harmTerms } = getLexicon();
+  return (
+    query.roles.length === 0 &&
+    query.terms.some(
+      term => harmTerms.has(term) && index.getStrength(guide, term) === 0,
+    )
+  );
+}
+
+/** "Dose of melatonin for a child" must not get the children's doses of another medicine. */
+function asksForUncoveredDose(
+  index: SearchIndex,
+  query: Query,
+  guide: IndexedGuide,
+) {
+  const { genericTerms } = getLexicon();
+  const medicineWords = DOSE_PATTERNS.map(
+    pattern => pattern.exec(query.text)?.[1],
+  );
+  return extractTerms(compact(medicineWords)).some(
+    term => !genericTerms.has(term) && index.getStrength(guide, term) === 0,
+  );
+}
+
+/** The whole question is one of the guide's search terms: "fire!", "help my dad is having a fit". */
+function isSearchTermOf({ terms, text }: Query, guide: IndexedGuide): boolean {
+  const topicTerms = difference(terms, ['help', 'adult', 'child', 'friend']);
+  return (
+    [terms, topicTerms].some(list => guide.phrases.includes(list.join(' '))) &&
+    !OFF_TOPIC_PATTERNS.some(pattern => pattern.test(text))
+  );
+}
+
+export function isAnsweredBy(
+  index: SearchIndex,
+  query: Query,
+  chunk: RankedChunk,
+): boolean {
+  const { guide } = chunk;
+  if (
+    isUnsafeForAnimal(index, query, guide) ||
+    asksForUncoveredDose(index, query, guide)
+  ) {
+    return false;
+  }
+  const isCardiacArrest =
+    query.terms.includes('apnea') && query.roles.includes('helper');
+  if (isCardiacArrest || isSearchTermOf(query, guide)) {
+    return true;
+  }
+  return (
+    estimateConfidence(index, query, chunk) >=
+    (query.triageTargets.length > 0 ? MIN_TRIAGE_CONFIDENCE : MIN_CONFIDENCE)
+  );
+}
