@@ -33,6 +33,7 @@ describe('age', () => {
     ['mi bebé de 2 años no respira', 'cpr-child#steps'],
     ['18 month old not breathing', 'cpr-child#steps'],
     ['my 1.5 year old is choking', 'choking-adult#steps'],
+    ['how to do CPR', 'cpr-adult#steps'],
     ['my son is 25 and not breathing', 'cpr-adult#steps'],
     ['she is 8 months pregnant and not breathing', 'cpr-adult#steps'],
     ['tylenol for a 6 month old', 'pain-relievers#children'],

@@ -60,7 +60,7 @@ async function createEmbeddingSystem(
 
 /** The baselines have no threshold, so they refuse only when nothing matches. */
 export async function createBaselines(services: Services): Promise<System[]> {
-  const { storage, packs, languageModels } = services;
+  const { storage, languageModels } = services;
   const guides = await readAllGuides(storage.database.orm);
   const { embedderId } = languageModels.store.getState();
   return [

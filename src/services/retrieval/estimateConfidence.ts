@@ -7,7 +7,7 @@ import type { SearchIndex } from './SearchIndex';
 
 const AMBIGUOUS_TERM_FACTOR = 0.5;
 /** About the strength of one mention in a section's search terms. */
-const EXPLAINED_STRENGTH = 0.3;
+export const EXPLAINED_STRENGTH = 0.3;
 
 type Signals = ReturnType<typeof measureSignals>;
 

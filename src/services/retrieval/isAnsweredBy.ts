@@ -1,7 +1,7 @@
 import { compact, difference } from 'es-toolkit';
 import type { IndexedGuide } from './analyzeGuide';
 import type { Query } from './analyzeQuestion';
-import { estimateConfidence } from './estimateConfidence';
+import { estimateConfidence, EXPLAINED_STRENGTH } from './estimateConfidence';
 import { extractTerms } from './extractTerms';
 import { getLexicon } from './lexicon';
 import { DOSE_PATTERNS, OFF_TOPIC_PATTERNS } from './lexicon/questionForms';
@@ -46,7 +46,9 @@ function asksForUncoveredDose(
     pattern => pattern.exec(query.text)?.[1],
   );
   return extractTerms(compact(medicineWords)).some(
-    term => !genericTerms.has(term) && index.getStrength(guide, term) === 0,
+    term =>
+      !genericTerms.has(term) &&
+      index.getStrength(guide, term) < EXPLAINED_STRENGTH,
   );
 }
 
