@@ -6,6 +6,7 @@ import {
   pressStickButton,
   saveProfile,
   setStickDistance,
+  tapStick,
 } from './support/stickActions';
 
 test.beforeEach(({ phone }) => phone.completeFirstRun());
@@ -37,6 +38,16 @@ test('with the owner’s phone closed, the stick shows the profile and passes th
 
   await expect(receiver.getText('Incoming SOS')).toBeVisible();
   await expect(getStick(page)).toContainText('ALLERGIES: Penicillin');
+});
+
+test('Ask on the stick opens the assistant, listening', async ({
+  page,
+  phone,
+}) => {
+  await pairStick(phone);
+  await tapStick(page, 'Ask');
+
+  await expect(phone.getText('Listening', { exact: true })).toBeVisible();
 });
 
 test('a disconnect shows a banner until the stick is back', async ({

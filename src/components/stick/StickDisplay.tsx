@@ -9,6 +9,8 @@ import {
 const MONOSPACE_FONT = Platform.select({ ios: 'Menlo', default: 'monospace' });
 // These fonts advance by 0.6 em, which makes a character GLYPH.width wide.
 const FONT_SIZE = 10;
+// Their ascenders and descenders would otherwise touch the neighboring lines.
+const SCALE_Y = GLYPH.scaleY * 0.85;
 
 /** Draws each character in the cell that it has on the stick. Only the letter shapes differ. */
 export function StickDisplay({
@@ -30,7 +32,7 @@ export function StickDisplay({
       {layout.texts.map(({ x, y, scaleX, text, color }, index) => (
         <G
           key={index}
-          transform={`translate(${x} ${y}) scale(${scaleX} ${GLYPH.scaleY})`}
+          transform={`translate(${x} ${y}) scale(${scaleX} ${SCALE_Y})`}
         >
           <Text
             y={GLYPH.baseline}

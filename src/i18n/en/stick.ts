@@ -19,7 +19,7 @@ export const stick = {
   problems: {
     disconnected: {
       title: 'Stick disconnected',
-      banner: 'Reconnecting. A press waits until then.',
+      banner: 'Its SOS button waits until it reconnects.',
       message:
         'Bring it close and check that it is charged. Holdfast keeps trying, and a press of the SOS button waits on the stick until then.',
     },
@@ -133,7 +133,7 @@ export const stick = {
     confirm: 'Erase and unpair',
     outOfReachTitle: 'The stick is out of reach',
     outOfReach:
-      'It will keep showing your medical profile. To erase it yourself, tap its top bar, then Erase.',
+      'It will keep showing your medical profile. To erase it yourself, wake it, tap its top bar, then tap Erase.',
     confirmOutOfReach: 'Unpair anyway',
     done: 'Stick erased and unpaired.',
     notErasedTitle: 'Unpaired, but not erased',
