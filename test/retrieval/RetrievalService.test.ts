@@ -1,3 +1,4 @@
+import { basename } from 'node:path';
 import { QUERY_EMBEDDING_TIMEOUT_MS } from '../../src/services/retrieval/ChunkEmbedder';
 import { EmbeddingSpace } from '../../src/services/retrieval/EmbeddingSpace';
 import { INDEXING_DELAY_MS } from '../../src/services/retrieval/RetrievalService';
@@ -9,6 +10,8 @@ import {
   MODELS,
   startWithModel,
 } from '../assistant/support';
+import { buildSamplePack } from '../support/samplePacks';
+import { startServer } from '../support/startServer';
 import { startTestApp } from '../support/startTestApp';
 import { waitUntil } from '../support/waitUntil';
 
@@ -78,6 +81,23 @@ test('a deleted pack is suggested instead of quoted', async () => {
     kind: 'noGuidance',
     relatedPackIds: ['medications'],
   });
+});
+
+test('a pack that the app does not bundle is searchable once installed', async () => {
+  const { catalogJson, packFiles } = buildSamplePack('1.0.0');
+  const app = await startTestApp({
+    servicesUrl: await startServer((request, response) =>
+      response.end(packFiles[basename(request.url)] ?? catalogJson),
+    ),
+  });
+  const { packs, retrieval } = app.services;
+  await packs.refreshCatalog();
+  expect(await retrieval.searchGuides('bowline')).toEqual([]);
+  await packs.installPack('knots');
+  await waitUntil(() => packs.store.getState().installedPacks.length > 0);
+  expect(await retrieval.searchGuides('bowline')).toMatchObject([
+    { guideId: 'bowline' },
+  ]);
 });
 
 test('the index is built after a delay, without a question', async () => {
@@ -151,6 +171,19 @@ test.each([
   await waitUntil(() => onQuery.mock.calls.length > 0);
   await app.clock.advanceTime(QUERY_EMBEDDING_TIMEOUT_MS);
   expect((await result).kind).toBe('found');
+});
+
+test('an answer does not wait for the embedder to load', async () => {
+  const app = await startWithEmbedder();
+  await app.services.retrieval.updateIndexes();
+  const { services } = await app.restartApp({
+    modelRuntime: { loadModel: () => new Promise(() => {}) },
+  });
+  await services.languageModels.initialLoad;
+  await services.retrieval.updateIndexes();
+  expect((await services.retrieval.retrieveGuidance(QUESTION)).kind).toBe(
+    'found',
+  );
 });
 
 test('centering separates vectors that all point the same way', async () => {

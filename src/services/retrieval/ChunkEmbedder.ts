@@ -10,8 +10,18 @@ import { EmbeddingSpace, getEmbeddedText } from './EmbeddingSpace';
 import type { EmbeddingScorer } from './rankChunks';
 import { readChunk } from './readChunk';
 
-/** The longest that an answer waits for the embedder, for instance while it loads. */
+/** The longest that an answer waits for a loaded embedder. */
 export const QUERY_EMBEDDING_TIMEOUT_MS = 80;
+
+export type RetrievalDependencies = Dependencies<
+  | 'device'
+  | 'scope'
+  | 'system'
+  | 'settings'
+  | 'storage'
+  | 'packs'
+  | 'languageModels'
+>;
 
 /** Keeps an embedding of every installed chunk. Each is stored as it is computed, so the work resumes anywhere. */
 export class ChunkEmbedder {
@@ -19,20 +29,18 @@ export class ChunkEmbedder {
   /** Null until every chunk is embedded; a partial set would favor the chunks that came first. */
   private space: EmbeddingSpace | null = null;
   private invalidationCount = 0;
+  /** Whether the model has answered since it could last have been unloaded. */
+  private isModelLoaded = false;
 
   constructor(
-    private readonly dependencies: Dependencies<
-      | 'device'
-      | 'scope'
-      | 'system'
-      | 'settings'
-      | 'storage'
-      | 'packs'
-      | 'languageModels'
-    >,
+    private readonly dependencies: RetrievalDependencies,
     requestUpdate: () => void,
   ) {
     const { scope, system, settings, packs, languageModels } = dependencies;
+    const handleForegroundChange = () => {
+      this.isModelLoaded = false;
+      requestUpdate();
+    };
     const invalidateSpace = () => {
       this.space = null;
       this.invalidationCount += 1;
@@ -52,7 +60,7 @@ export class ChunkEmbedder {
       subscribeToValue(
         system.store,
         state => state.isForeground,
-        requestUpdate,
+        handleForegroundChange,
       ),
       subscribeToValue(
         settings.store,
@@ -81,20 +89,34 @@ export class ChunkEmbedder {
     });
   }
 
-  /** Undefined when the embeddings are incomplete, or the embedder fails or is slow. */
+  /** Undefined when the embeddings are incomplete, or the embedder is loading, slow or failing. */
   async createScorer(question: string): Promise<EmbeddingScorer | undefined> {
-    const { scope, languageModels } = this.dependencies;
+    const { scope } = this.dependencies;
     const { space } = this;
     if (!space || this.isPaused()) {
       return undefined;
     }
+    const queryVectors = this.embedTexts([question], 'query').catch(() => []);
+    if (!this.isModelLoaded) {
+      // The call above loads the model for the next question.
+      return undefined;
+    }
     const [queryVector] = await Promise.race([
-      languageModels.embedTexts([question], 'query').catch(() => []),
+      queryVectors,
       new Promise<[]>(resolve =>
         scope.setTimer(() => resolve([]), QUERY_EMBEDDING_TIMEOUT_MS),
       ),
     ]);
     return queryVector && space.createScorer(queryVector);
+  }
+
+  private async embedTexts(texts: string[], kind: 'query' | 'document') {
+    const vectors = await this.dependencies.languageModels.embedTexts(
+      texts,
+      kind,
+    );
+    this.isModelLoaded = true;
+    return vectors;
   }
 
   private isPaused(): boolean {
@@ -116,8 +138,10 @@ export class ChunkEmbedder {
     let row = await readUnembeddedChunk(orm, embedderId);
     while (row && canContinue()) {
       const chunk = await readChunk(packs, row.guideId, row.sectionId);
-      const [vector] = await languageModels
-        .embedTexts(chunk ? [getEmbeddedText(chunk)] : [], 'document')
+      const [vector] = await this.embedTexts(
+        chunk ? [getEmbeddedText(chunk)] : [],
+        'document',
+      )
         // Leaving the foreground unloads the model, which rejects the call in progress.
         .catch(error => (canContinue() ? Promise.reject(error) : []));
       if (!vector) {

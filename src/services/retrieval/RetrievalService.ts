@@ -6,9 +6,8 @@ import type {
   RetrievalOptions,
   RetrievalResult,
 } from '../../models/retrieval';
-import type { Dependencies } from '../app/services';
-import { ChunkEmbedder } from './ChunkEmbedder';
-import { loadIndex } from './loadIndex';
+import { ChunkEmbedder, type RetrievalDependencies } from './ChunkEmbedder';
+import { getContentKey, loadIndex } from './loadIndex';
 import { readChunk } from './readChunk';
 import { resolveQuestion } from './resolveQuestion';
 import { searchGuides } from './searchGuides';
@@ -25,17 +24,7 @@ export class RetrievalService {
   private loadedIndex: { libraryKey: string; index: SearchIndex } | null = null;
   private cancelIndexingTimer: CancelTimer | null = null;
 
-  constructor(
-    private readonly dependencies: Dependencies<
-      | 'device'
-      | 'scope'
-      | 'system'
-      | 'settings'
-      | 'storage'
-      | 'packs'
-      | 'languageModels'
-    >,
-  ) {
+  constructor(private readonly dependencies: RetrievalDependencies) {
     dependencies.scope.addCleanup(clearStemCache);
     this.embedder = new ChunkEmbedder(dependencies, () =>
       this.scheduleIndexing(),
@@ -109,13 +98,9 @@ export class RetrievalService {
     const { packs } = this.dependencies;
     return this.indexMutex.runExclusive(async () => {
       await packs.initialLoad;
-      const { installedPacks, packs: listedPacks } = packs.store.getState();
-      const libraryKey = listedPacks
-        .map(
-          pack =>
-            (installedPacks.find(({ id }) => id === pack.id)?.entry ?? pack)
-              .sha256,
-        )
+      const libraryKey = packs.store
+        .getState()
+        .packs.map(pack => getContentKey(this.dependencies, pack))
         .join();
       if (this.loadedIndex?.libraryKey !== libraryKey) {
         const index = await loadIndex(this.dependencies);

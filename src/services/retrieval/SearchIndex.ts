@@ -36,7 +36,7 @@ export function appendToBucket(
   buckets[key] = `${buckets[key] ?? ''}${JSON.stringify(entry)}\n`;
 }
 
-/** An inverted index of unit vectors: one for each guide and one for each of its sections. */
+/** An inverted index of normalized vectors: one for each guide and one for each of its sections. */
 export class SearchIndex {
   private readonly parsedEntries = new Map<string, FeatureEntry>();
 

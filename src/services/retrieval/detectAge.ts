@@ -57,7 +57,7 @@ const WORD_PATTERNS: Record<AgeGroup, RegExp> = {
   child:
     /\b(?:childs?|children|kids?|kiddo|toddlers?|preschooler|p(?:a)?ediatric|little (?:boy|girl)|nin[oa]s?)\b/,
   adult:
-    /\b(?:adult[os]?|grown ?up|m[ae]n|wom[ae]n|husband|wife|dad|father|m[ou]m|mother|grand(?:ma|pa|d?ad|mother|father)|granny|uncle|aunt|teen(?:ager)?s?|guy|lady|elderly|(?:boy|girl)friend|co ?worker|pregnant|espos[oa]|marido|papa|mama|[pm]adre|abuel[oa]|hombre|mujer)\b/,
+    /\b(?:adult[os]?|grown ?up|m[ae]n|wom[ae]n|husband|wife|dad|father|m[ou]m|mother|grand(?:ma|pa|d?ad|mother|father)|granny|gran|nana?|daddy|hubby|spouse|uncle|aunt|teen(?:ager)?s?|guy|lady|elderly|(?:boy|girl)friend|co ?worker|pregnant|espos[oa]|marido|papa|mama|[pm]adre|abuel[oa]|hombre|mujer)\b/,
 };
 const OFFSPRING_PATTERN =
   /\b(?:(?:grand)?(?:son|daughter)s?|boy|girl|niece|nephew|little one|hij[oa]s?|nen[ea]|niet[oa])\b/;

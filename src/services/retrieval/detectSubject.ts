@@ -8,7 +8,7 @@ const VICTIM_PATTERNS = [
   /\bmy (?:legs?|arms?|foot|hand) (?:is|are|s) (?:trapped|stuck|pinned)\b/,
 ];
 const OTHER_PERSON_PATTERN =
-  /\b(?:s?hes?|him|his|her|himself|herself|them|themselves|some(?:one|body)|person|people|victim|casualty|patient|(?:boy|girl)?friends?|buddy|mate|partner|husband|wife|dad|father|m[ou]m|mother|son|daughter|brother|sister|cousin|uncle|aunt|grand\w+|child|kids?|baby|toddler|teen(?:ager)?|boy|girl|man|woman|guy|neighbou?rs?|roommate|(?:co)?worker|colleague|skiers?|snowboarders?|hikers?|climbers?|they|alguien|amig[oa]|herman[oa]|hij[oa]|espos[oa]|companer[oa]|se quiere)\b/;
+  /\b(?:s?hes?|him|his|her|himself|herself|them|themselves|some(?:one|body)|person|people|victim|casualty|patient|(?:boy|girl)?friends?|buddy|mate|partner|husband|wife|dad|father|m[ou]m|mother|son|daughter|brother|sister|cousin|uncle|aunt|grand\w+|gran|granny|nana?|nephew|niece|hubby|spouse|child|kids?|baby|toddler|teen(?:ager)?|boy|girl|man|woman|guy|neighbou?rs?|roommate|(?:co)?worker|colleague|skiers?|snowboarders?|hikers?|climbers?|they|alguien|amig[oa]|herman[oa]|hij[oa]|espos[oa]|companer[oa]|se quiere)\b/;
 
 const NOT_A_PATIENT_PATTERN =
   /\bwith (?:my|our) \w+$|\b(?:should|can|do|would) (?:a person|someone|people) (?:do|survive)\b/;

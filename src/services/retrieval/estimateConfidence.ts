@@ -5,6 +5,7 @@ import { ADVICE_PATTERN, OFF_TOPIC_PATTERNS } from './lexicon/questionForms';
 import type { RankedChunk } from './rankChunks';
 import type { SearchIndex } from './SearchIndex';
 
+const NUMBER_OR_ADVERB_PATTERN = /^\d|[^i]li$/;
 const AMBIGUOUS_TERM_FACTOR = 0.5;
 /** About the strength of one mention in a section's search terms. */
 export const EXPLAINED_STRENGTH = 0.3;
@@ -12,25 +13,24 @@ export const EXPLAINED_STRENGTH = 0.3;
 type Signals = ReturnType<typeof measureSignals>;
 
 /** Logistic regression coefficients; docs/assistant.md says what they were fitted to. */
-const INTERCEPT = -6.1;
+const INTERCEPT = -5.9;
 const COEFFICIENTS: Signals = {
-  offTopicWording: -6,
-  asksForAdvice: 2.2,
-  mentionsCare: 1,
-  mentionsBody: 1.4,
-  mentionsPerson: 1.9,
-  harmTerms: 1.7,
-  termEvidence: 2.8,
-  pairEvidence: 2.2,
-  phraseEvidence: 3.6,
-  namesEmergency: 1.7,
-  margin: 2.1,
-  contentTerms: 0.2,
+  offTopicWording: -7.1,
+  asksForAdvice: 2.3,
+  mentionsCare: 1.1,
+  mentionsBody: 1.8,
+  mentionsPerson: 1.7,
+  harmTerms: 1.5,
+  termEvidence: 2.9,
+  pairEvidence: 2.4,
+  phraseEvidence: 3.8,
+  namesEmergency: 1.8,
+  margin: 2,
   explainedShare: 1.6,
-  explainedEnding: 1.5,
-  unknownTerms: -1.5,
-  offTopicTerms: -5.6,
-  offTopicScene: 1.4,
+  explainedEnding: 1.4,
+  unknownTerms: -1.4,
+  offTopicTerms: -5.3,
+  offTopicScene: 1,
 };
 
 /** How the question is worded, whichever guide it matches. */
@@ -69,9 +69,11 @@ export function measureSignals(
     Math.sqrt(Math.min(1, index.getStrength(guide, term) / EXPLAINED_STRENGTH));
 
   const contentTerms = query.terms
-    .filter(term => !genericTerms.has(term) && !/^\d/.test(term))
+    .filter(
+      term => !genericTerms.has(term) && !NUMBER_OR_ADVERB_PATTERN.test(term),
+    )
     .filter(term => !careTerms.has(term) || getCoverage(term) === 1);
-  const unexplainedTerms = contentTerms.filter(term => getCoverage(term) < 0.9);
+  const unexplainedTerms = contentTerms.filter(term => getCoverage(term) < 0.7);
   const matchedPhrases = guide.phrases
     .map(phrase => phrase.split(' '))
     .filter(terms => terms.every(term => query.terms.includes(term)));
@@ -93,7 +95,6 @@ export function measureSignals(
       ),
     ),
     margin,
-    contentTerms: Math.log1p(contentTerms.length),
     explainedShare:
       sumBy(contentTerms, getCoverage) / Math.max(1, contentTerms.length),
     /** English puts the subject last: a "fire pit patio" is a patio. */

@@ -8,7 +8,7 @@ import { DOSE_PATTERNS, OFF_TOPIC_PATTERNS } from './lexicon/questionForms';
 import type { RankedChunk } from './rankChunks';
 import type { SearchIndex } from './SearchIndex';
 
-const MIN_CONFIDENCE = 0.45;
+const MIN_CONFIDENCE = 0.5;
 /** Someone who may not be breathing is answered on far less evidence. */
 const MIN_TRIAGE_CONFIDENCE = 0.05;
 /** Their medical guides describe a hazard, not treatment, so they hold for animals too. */

@@ -60,17 +60,35 @@ async function readIndexableGuides(
   }));
 }
 
+/** Changes with the pack's text, and when a pack known only by its titles is installed. */
+export function getContentKey(
+  { device, packs }: IndexDependencies,
+  entry: CatalogEntry,
+): string {
+  const installedPack = packs.store
+    .getState()
+    .installedPacks.find(({ id }) => id === entry.id);
+  if (installedPack) {
+    return installedPack.entry.sha256;
+  }
+  return entry.file in device.bundledContent.packFiles
+    ? entry.sha256
+    : `${entry.sha256}:titles`;
+}
+
 function computeFingerprint(
-  { device }: IndexDependencies,
+  dependencies: IndexDependencies,
   entries: CatalogEntry[],
 ): string {
   const inputs = [
     APP_VERSION,
     ...INDEXING_LISTS,
-    ...entries.map(entry => entry.sha256),
+    ...entries.map(entry => getContentKey(dependencies, entry)),
   ];
   return convertToString(
-    device.cryptography.computeSha256(convertToBytes(inputs.join('\n'))),
+    dependencies.device.cryptography.computeSha256(
+      convertToBytes(inputs.join('\n')),
+    ),
     'hex',
   );
 }

@@ -4,9 +4,9 @@ import { stemmer } from 'stemmer';
 
 /** Words whose Porter stem collides with an unrelated word, such as "generator" with "general". */
 const UNSTEMMED_WORDS = new Set(
-  `accidentally activated adjuster aed alternator anime ante apartment ate canned compress conscious consumer
-  contraction downed dressing extinguisher fitness fitting generator inhaler kms lighter lodging medication meds
-  mobile naturalization ors papers pinned positive radiator reliever remover responsive sanitation sanitiser
+  `accidente activated adjuster aed alternator anime ante apartment ate author calle canned compress conscious consumer
+  contraction downed dressing extinguisher fitness fitting generator inhaler kms lighter liter lodging medication meds
+  mobile naturalization ors papers physics pinned positive radiator reliever remover responsive sanitation sanitiser
   sanitizer seasonal several severed tired ventilator woods`.split(/\s+/),
 );
 

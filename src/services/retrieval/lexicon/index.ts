@@ -1,7 +1,8 @@
 import { once } from 'es-toolkit';
 import { splitWords, stemWord } from '../tokenize';
+import { BROADER_TERMS } from './broaderTerms';
 import { SPANISH_SYNONYMS } from './spanish';
-import { BROADER_TERMS, SYNONYMS } from './synonyms';
+import { SYNONYMS } from './synonyms';
 import {
   AMBIGUOUS_WORDS,
   BODY_WORDS,

@@ -19,7 +19,7 @@ cpr: cardiopulmonary resuscitation, resuscitate, resuscitation, c p r, see pr
 cpr compression: chest compression, push on chest, pump chest, heart massage
 cpr rescuebreath: mouth to mouth, rescue breath, kiss of life, artificial respiration, artificial ventilation, mouth to nose
 cardiacarrest: cardiac arrest
-aed: defibrillator, defib, defibrillation, automated external defibrillator
+aed: defibrillator, defibulator, defib, defibrillation, automated external defibrillator
 heartattack: heart attack, myocardial infarction, cardiac event
 heatstroke heat: heat stroke, sunstroke, sun stroke, heatstroke
 heatwave heat: heat wave, heatwave
@@ -115,6 +115,35 @@ runover car: run over by, got run over, ran over by
 runover: run over
 inject drug: shot up, shooting up
 nowater water: no water, without water, out of water, need water, nothing to drink
+face: facial
+beach: seaside, seashore, seafront, beachfront, shoreline
+coast: coastal, coastline
+hillside: mountainside
+phone: cellphone, telephone, smartphone
+plane: airplane, aeroplane
+helicopter: chopper, copter
+toilet: restroom, washroom, lavatory, commode, outhouse
+curtain: drapes
+clothes: garment, pajamas, pyjamas
+sweat: perspiration, perspire, sweaty
+snow: snowy, snowfall
+smoke: smoky
+rain: rainy, rainfall, rainstorm, downpour
+cold: frigid, chilly
+wet: soggy, drenched, sopping
+windpipe: trachea
+breathe: respiration, respiratory
+not move: motionless
+tap: faucet
+dizzy: vertigo
+disaster: catastrophe, natural disaster, calamity
+find: locate
+stick: protrude
+foam: froth
+clutch: grip, grasp
+unconscious: not answering, not keep awake, cannot keep awake
+graze: skinned knee, skinned elbow
+leanto shelter: make lean to, build lean to
 ruined: lost everything
 relationship: break up, broke up, breakup
 swallow: ingest, ingestion, gulp
@@ -225,45 +254,8 @@ survive: survival
 evacuate: evac
 severe: severely
 baby: infant, newborn, new born, neonate
-child: children, kid, son, daughter, boy, girl, paediatric, pediatric, grandson, granddaughter, childs, kiddo
-adult: grown up, grown man, grown woman, man, woman, men, women, husband, wife, dad, father, mum, mom, mother, grandma, grandpa, grandmother, grandfather, grandad, granny, nan, uncle, aunt, guy, lady, boyfriend, girlfriend
+child: children, kid, son, daughter, boy, girl, paediatric, pediatric, grandson, granddaughter, childs, kiddo, nephew, niece, youngster
+adult: grown up, grown man, grown woman, man, woman, men, women, husband, wife, dad, father, mum, mom, mother, grandma, grandpa, grandmother, grandfather, grandad, granny, nan, nana, gran, gramps, daddy, mommy, mummy, hubby, spouse, fiance, fiancee, uncle, aunt, guy, lady, boyfriend, girlfriend
 friend: buddy, mate, partner, coworker, co worker, colleague, neighbour, neighbor, roommate, brother, sister, cousin, companion, stranger, bystander
 elderly: senior, older person, old person, older adult
-`;
-
-/** Same format. A variant keeps its own term and also gains the broader one. */
-export const BROADER_TERMS = `
-snake: rattlesnake, rattler, copperhead, cottonmouth, adder, viper, cobra, mamba, krait, taipan, serpent
-spider: black widow, recluse, tarantula, redback
-insect: bee, wasp, hornet, yellow jacket, yellowjacket, ant, mosquito, horsefly, midge, flea, bedbug, chigger, centipede, bumblebee, gnat
-animal: raccoon, fox, skunk, squirrel, monkey, coyote, rat, rodent, possum, wolf
-dog: puppy, pitbull, pit bull, rottweiler, labrador
-cat: kitten
-pet: hamster, parrot, guinea pig, ferret
-livestock: cattle, cow, sheep, goat, pig, herd, poultry, hen, donkey, alpaca, pony
-opioid: heroin, fentanyl, fent, oxycodone, oxy, oxycontin, percocet, perc, morphine, methadone, tramadol, codeine, vicodin, hydrocodone, dilaudid
-chemical: acid, alkali, lye, solvent, caustic, corrosive, ammonia, paint thinner, turpentine, acetone
-antiseptic: neosporin, bacitracin, savlon, dettol, betadine, peroxide, polysporin
-electrolyte: gatorade, powerade, lucozade, pedialyte, dioralyte
-drug: cocaine, meth, methamphetamine, ecstasy, mdma, ketamine, amphetamine, lsd, stimulant, sedative, hallucinogen, cannabis, marijuana
-pill: xanax, valium, ambien, adderall, lisinopril, metformin, gabapentin, zoloft, prozac, lexapro, sertraline, melatonin, antidepressant, benzodiazepine
-muscle: hamstring, groin, tendon
-appliance: toaster, kettle, microwave, hairdryer, charger, lamp, washing machine
-cleaner: detergent, dishwasher tablet, dishwasher pod, tide pod, laundry pod, washing liquid, windex, lysol, drano, fabric softener
-pesticide: insecticide, herbicide, weedkiller, weed killer, fungicide, roundup, organophosphate
-nut: peanut, cashew, walnut, almond, pistachio, hazelnut
-shellfish: shrimp, prawn, crab, lobster
-alcohol: vodka, whisky, whiskey, beer, wine, liquor, booze, tequila, drunk, intoxicated
-food: meat, egg, cheese, yogurt, yoghurt, leftovers, mayonnaise, mayo, groceries, beef, pork, sausage, sandwich, bread, popcorn, bacon
-bone: femur, tibia, collarbone, clavicle, pelvis, pelvic, rib
-arm: forearm, elbow
-leg: thigh, shin, calf
-finger: thumb, fingertip, fingernail, pinky, knuckle
-hand: palm
-eye: eyeball, eyelid, cornea
-nose: nostril, nasal
-head: skull, forehead, scalp
-tooth: molar, incisor
-bath: bathtub, tub
-knife: blade, machete, razor, axe, hatchet
 `;

@@ -50,7 +50,8 @@ export const GENERIC_WORDS = `not baby toddler child teenager adult able acciden
   establish examine evaluate observe inspect verify confirm communicate intervention complication outcome implement
   utilise alleviate ease mitigate exacerbate aggravate worsen persist prolong adequate sufficient relevant vital
   safest quickest fastest easiest differently actual exact accurate focus throughout regarding despite toss downstairs
-  lunch breakfast evening sunset weekend shit fuck`;
+  lunch breakfast evening sunset weekend shit fuck unknown unfamiliar incident mishap improper symptomatic acute
+  eventually gradually somewhat kinda characteristic approximately`;
 
 /** Topic words with a frequent sense that is no emergency. One alone is weak evidence. */
 export const AMBIGUOUS_WORDS = `stroke shock burn fire choke fit tick bite sting cut break battery flat jump gas power water
@@ -110,4 +111,5 @@ export const OFF_TOPIC_WORDS = `song lyric sing sang singer album band music pla
   hemorrhoids insomnia shingles lupus gout psoriasis fibromyalgia menopause ovulation fertility erectile viagra ozempic
   omeprazole azithromycin doxycycline levothyroxine ubuntu git github api array variable script plugin wordpress pixel
   cpu gpu router modem ipad macbook headphones camera youtube facebook instagram tiktok spotify google gasket
-  carburetor carburettor solenoid horsepower torque colour color`;
+  carburetor carburettor solenoid horsepower torque colour color measles mumps hepatitis tuberculosis bronchitis pneumonia
+  osteoporosis tumour tumor colic sciatica fungus dictionary kindergarten diploma photography manicure`;
