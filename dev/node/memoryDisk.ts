@@ -1,8 +1,7 @@
 import type initializeSqlite from '@evolu/sqlite-wasm';
 import { createHash, randomUUID } from 'node:crypto';
-import type { DatabaseDriver } from '../../src/device/database';
-import { concatBytes } from '../../src/utils/bytes';
 import type { Disk } from '../standIns/disk';
+import { createMemoryFiles } from '../standIns/memoryFiles';
 import { createSqliteConnection } from '../standIns/sqliteConnection';
 
 let sqlitePromise: ReturnType<typeof initializeSqlite> | undefined;
@@ -14,73 +13,73 @@ function loadSqlite() {
     .createRequire(__filename);
   const initialize: typeof initializeSqlite =
     requireNatively('@evolu/sqlite-wasm').default;
-  sqlitePromise ??= initialize();
+  sqlitePromise ??= initialize().then(sqlite => {
+    // Each warning repeats an error that is also thrown.
+    sqlite.config.warn = () => {};
+    return sqlite;
+  });
   return sqlitePromise;
 }
 
-/** The database is an encrypted file in the WebAssembly module's in-memory file system. */
-function createMemoryDatabaseDriver(): DatabaseDriver {
-  let path: string | null = null;
-  return {
-    hasDatabase: async () => path !== null,
-    async openDatabase(keyHex) {
-      const sqlite = await loadSqlite();
-      path ??= `/${randomUUID()}.db`;
-      return createSqliteConnection(new sqlite.oo1.DB(path, 'c'), keyHex);
-    },
-    async deleteDatabase() {
-      path = null;
-    },
-  };
+/** Calls the VFS's xWrite, the only access to a file in the module's in-memory file system. */
+async function writeZeroBytes(
+  path: string,
+  offset: number,
+  byteCount: number,
+): Promise<void> {
+  const { capi, oo1, wasm } = await loadSqlite();
+  const database = new oo1.DB(path, 'w');
+  wasm.scopedAllocCall(() => {
+    const outputPointer = wasm.scopedAlloc(wasm.ptrSizeof);
+    capi.sqlite3_file_control(
+      database,
+      'main',
+      capi.SQLITE_FCNTL_FILE_POINTER,
+      outputPointer,
+    );
+    const filePointer = wasm.peekPtr(outputPointer);
+    const methods = new capi.sqlite3_io_methods(wasm.peekPtr(filePointer));
+    // The package's types omit the `$`-prefixed struct members.
+    const writeBytes = wasm.functionEntry(Reflect.get(methods, '$xWrite'))!;
+    const bytesPointer = wasm.scopedAlloc(byteCount);
+    wasm.heap8u().fill(0, bytesPointer, bytesPointer + byteCount);
+    database.checkRc(
+      writeBytes(filePointer, bytesPointer, byteCount, BigInt(offset)),
+    );
+  });
+  database.close();
 }
 
-function createMemoryFiles(contents: Map<string, Uint8Array>): Disk['files'] {
-  const getContent = (path: string) => {
-    const content = contents.get(path);
-    if (!content) {
-      throw new Error(`ENOENT: no such file: ${path}`);
-    }
-    return content;
-  };
-  return {
-    readFile: async path => contents.get(path)?.slice() ?? null,
-    async writeFile(path, bytes) {
-      contents.set(path, bytes.slice());
-    },
-    async appendFile(path, bytes) {
-      contents.set(
-        path,
-        concatBytes(contents.get(path) ?? new Uint8Array(), bytes),
-      );
-    },
-    async moveFile(sourcePath, targetPath) {
-      contents.set(targetPath, getContent(sourcePath));
-      contents.delete(sourcePath);
-    },
-    async deletePath(path) {
-      if (contents.delete(path)) {
-        return;
-      }
-      for (const filePath of contents.keys()) {
-        if (path === '' || filePath.startsWith(`${path}/`)) {
-          contents.delete(filePath);
-        }
-      }
-    },
-    getFileSize: async path => contents.get(path)?.length ?? null,
-    hashFile: async path =>
-      createHash('sha256').update(getContent(path)).digest('hex'),
-    getAbsolutePath: path => `/${path}`,
-  };
-}
-
-export function createMemoryDisk(): Disk & {
+export interface MemoryDisk extends Disk {
   fileContents: Map<string, Uint8Array>;
-} {
+  /** Zeroes a range of the encrypted database file. */
+  corruptDatabase(offset: number, byteCount: number): Promise<void>;
+}
+
+/** The database is an encrypted file in the WebAssembly module's in-memory file system. */
+export function createMemoryDisk(): MemoryDisk {
   const fileContents = new Map<string, Uint8Array>();
+  let databasePath: string | null = null;
+  const getDatabasePath = () => (databasePath ??= `/${randomUUID()}.db`);
   return {
-    databaseDriver: createMemoryDatabaseDriver(),
-    files: createMemoryFiles(fileContents),
+    databaseDriver: {
+      hasDatabase: async () => databasePath !== null,
+      async openDatabase(keyHex) {
+        const { oo1 } = await loadSqlite();
+        return createSqliteConnection(
+          new oo1.DB(getDatabasePath(), 'c'),
+          keyHex,
+        );
+      },
+      async deleteDatabase() {
+        databasePath = null;
+      },
+    },
+    files: createMemoryFiles(fileContents, bytes =>
+      createHash('sha256').update(bytes).digest(),
+    ),
     fileContents,
+    corruptDatabase: (offset, byteCount) =>
+      writeZeroBytes(getDatabasePath(), offset, byteCount),
   };
 }

@@ -42,7 +42,7 @@ export function createDatabaseDriver(
       const connection = await databaseDriver.openDatabase(keyHex);
       return {
         async executeSql(sql, parameters) {
-          if (/^(insert|update|create)/i.test(sql)) {
+          if (/^(insert|update|create|commit)/i.test(sql)) {
             assertFreeSpace(phone, sql.length);
           }
           return connection.executeSql(sql, parameters);
