@@ -1,6 +1,7 @@
 import { Mutex } from 'async-mutex';
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
-import type { DatabaseConnection } from '../device/database';
+import { createStore } from 'zustand/vanilla';
+import type { DatabaseConnection, SqlValue } from '../device/database';
 
 export type Orm = Omit<SqliteRemoteDatabase, 'transaction' | 'batch'>;
 
@@ -30,16 +31,18 @@ export async function runInTransaction<Result>(
 
 /** Serializes access to one connection, so no query observes an open transaction. */
 export class Database {
+  /** A corrupt page is detected only when a query reads it, which can be long after opening. */
+  readonly store = createStore(() => ({ hasReadFailed: false }));
   readonly orm: Orm;
   private readonly transactionOrm: Orm;
   private readonly mutex = new Mutex();
 
   constructor(private readonly connection: DatabaseConnection) {
     this.transactionOrm = createOrm((sql, parameters) =>
-      connection.executeSql(sql, parameters),
+      this.executeSql(sql, parameters),
     );
     this.orm = createOrm((sql, parameters) =>
-      this.mutex.runExclusive(() => connection.executeSql(sql, parameters)),
+      this.mutex.runExclusive(() => this.executeSql(sql, parameters)),
     );
   }
 
@@ -54,5 +57,20 @@ export class Database {
 
   close(): Promise<void> {
     return this.mutex.runExclusive(() => this.connection.close());
+  }
+
+  private async executeSql(
+    sql: string,
+    parameters?: SqlValue[],
+  ): Promise<SqlValue[][]> {
+    try {
+      return await this.connection.executeSql(sql, parameters);
+    } catch (error) {
+      // The error for a page that fails authentication depends on the SQLite build.
+      if (/^select/i.test(sql)) {
+        this.store.setState({ hasReadFailed: true });
+      }
+      throw error;
+    }
   }
 }

@@ -63,8 +63,11 @@ export class EncryptedFiles {
     }
   }
 
-  deleteFile(name: string): Promise<void> {
-    return this.fileSystem.deletePath(this.getPath(name));
+  /** Also deletes the temporary file that an interrupted write leaves. */
+  async deleteFile(name: string): Promise<void> {
+    const path = this.getPath(name);
+    await this.fileSystem.deletePath(`${path}.tmp`);
+    await this.fileSystem.deletePath(path);
   }
 
   private getAeadParameters(name: string, nonce: Uint8Array) {

@@ -7,6 +7,7 @@ interface DocumentOptions<Value> {
   schema: ZodType<Value>;
   getValue(): Value;
   onError(error: unknown): void;
+  onWriteFinished?(isSaved: boolean): void;
 }
 
 /** A best-effort copy of in-memory state, for services that must keep working without storage. */
@@ -40,16 +41,20 @@ export class PersistedDocument<Value extends object> {
   }
 
   private async writeChanges(): Promise<void> {
-    const { key, getValue, onError } = this.options;
+    const { key, getValue, onError, onWriteFinished } = this.options;
     if (!this.storage || this.isWriting) {
       return;
     }
     this.isWriting = true;
     while (this.isDirty) {
       this.isDirty = false;
-      await writeDocument(this.storage.database.orm, key, getValue()).catch(
-        onError,
-      );
+      try {
+        await writeDocument(this.storage.database.orm, key, getValue());
+        onWriteFinished?.(true);
+      } catch (error) {
+        onError(error);
+        onWriteFinished?.(false);
+      }
     }
     this.isWriting = false;
   }

@@ -50,11 +50,12 @@ export class AlertRepository {
 
   async loadAlerts(): Promise<void> {
     const { orm } = this.dependencies.storage.database;
+    this.alerts = await readAlerts(orm);
+    this.notifier.restoreNotifications(this.alerts);
+    // Read last, so that unreadable alerts never appear as a successful poll with no alerts.
     (await readPollRecords(orm)).forEach(record =>
       this.records.set(record.code, record),
     );
-    this.alerts = await readAlerts(orm);
-    this.notifier.restoreNotifications(this.alerts);
     await this.reconcileAlerts();
   }
 

@@ -57,7 +57,10 @@ export async function fetchSource(
     { accept, revision }: FetchOptions = {},
   ): Promise<Result> {
     usedUrls.push(url);
-    const cached = await readCachedResponse(orm, provider, url);
+    // An unreadable cache entry is a cache miss, not the provider's failure.
+    const cached = await readCachedResponse(orm, provider, url).catch(
+      () => undefined,
+    );
     if (cached && cached.revision === revision) {
       return parseBody(cached.body, context);
     }

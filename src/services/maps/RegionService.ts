@@ -55,8 +55,10 @@ export class RegionService {
     this.queue = new RegionQueue(dependencies, this);
     dependencies.scope.runTask(() =>
       this.mutex.runExclusive(async () => {
-        const regions = await readRegions(this.orm, { isDeleted: false });
-        this.store.setState({ isLoaded: true, regions });
+        const regions = await readRegions(this.orm, { isDeleted: false }).catch(
+          error => dependencies.scope.reportError(error),
+        );
+        this.store.setState({ isLoaded: true, regions: regions ?? [] });
         this.queue.scheduleJobs();
       }),
     );

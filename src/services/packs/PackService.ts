@@ -72,9 +72,9 @@ export class PackService {
         () => this.publishPacks(),
       ),
     );
-    this.initialLoad = this.loadStoredState().catch(error =>
-      scope.reportError(error),
-    );
+    this.initialLoad = this.loadStoredState()
+      .catch(error => scope.reportError(error))
+      .then(() => this.store.setState({ isLoaded: true }));
   }
 
   /** Never rejects. Concurrent calls share one request. */
@@ -177,7 +177,6 @@ export class PackService {
       installFile: async (job, file) =>
         this.installFile(getJobEntry(job), await file.readBytes()),
     });
-    this.store.setState({ isLoaded: true });
   }
 
   private async installNewestVersion(packId: string): Promise<void> {

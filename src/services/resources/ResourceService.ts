@@ -159,14 +159,21 @@ export class ResourceService {
   }
 
   private rebuildIndex(): Promise<void> {
-    const { device, storage } = this.dependencies;
+    const { device, scope, storage } = this.dependencies;
     const { orm } = storage.database;
+    // A corrupt row must not hide the resources in the others.
+    const skipFailedRead = (error: unknown) => {
+      scope.reportError(error);
+      return [];
+    };
     return this.indexMutex.runExclusive(async () => {
       const resourcesById = new Map<string, Resource>();
       const resourceCounts: ResourceState['resourceCounts'] = {};
       // Pages are read oldest first, so the newest copy of a shared resource wins.
-      for (const pageId of await listResourcePageIds(orm)) {
-        for (const resource of await readResourcePage(orm, pageId)) {
+      const pageIds = await listResourcePageIds(orm).catch(skipFailedRead);
+      for (const pageId of pageIds) {
+        const page = await readResourcePage(orm, pageId).catch(skipFailedRead);
+        for (const resource of page) {
           resourcesById.set(resource.id, resource);
           resourceCounts[resource.regionId] =
             (resourceCounts[resource.regionId] ?? 0) + 1;
