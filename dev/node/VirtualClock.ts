@@ -1,4 +1,3 @@
-import { setImmediate } from 'node:timers/promises';
 import type { CancelTimer, Clock } from '../../src/device/clock';
 
 interface Timer {
@@ -31,7 +30,7 @@ export class VirtualClock implements Clock {
   }
 
   yieldThread(): Promise<void> {
-    return setImmediate();
+    return new Promise(resolve => setImmediate(resolve));
   }
 
   /** Changes the wall clock only, as a user or the network would. */

@@ -72,7 +72,7 @@ export interface OutgoingSos extends SosMessage {
   relayCount: number;
   /** A neighboring phone has confirmed that it holds the cancel. */
   isCancelAcknowledged: boolean;
-  /** Signed with a key that exists only in memory until storage opens. */
+  /** Storage is not open, or the latest write failed. */
   isUnsaved: boolean;
 }
 

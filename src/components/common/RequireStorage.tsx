@@ -1,10 +1,12 @@
 import type { PropsWithChildren } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { t } from '../../i18n';
 import {
   useApplication,
   useAppStore,
   useIsStorageOpen,
 } from '../../stores/appStore';
+import { SPACING } from '../../theme';
 import { EmergencyCallButton } from './EmergencyCallButton';
 import { LoadingState } from './LoadingState';
 import { Notice } from './Notice';
@@ -16,6 +18,16 @@ export function StorageFailureNotice() {
   const failure = useAppStore(state => state.storageFailure);
   if (!failure) {
     return null;
+  }
+  if (failure === 'databaseDamaged') {
+    return (
+      <Notice
+        tone="danger"
+        icon="error-outline"
+        title={t('storage.damagedTitle')}
+        message={t('storage.failure.databaseDamaged')}
+      />
+    );
   }
   return (
     <Notice
@@ -35,7 +47,20 @@ export function RequireStorage({ children }: PropsWithChildren) {
   const isStorageOpen = useIsStorageOpen();
   const hasFailed = useAppStore(state => state.storageFailure !== null);
   if (isStorageOpen) {
-    return children;
+    return (
+      <>
+        {hasFailed && (
+          <View style={styles.damageNotice}>
+            <Notice
+              tone="danger"
+              icon="error-outline"
+              message={t('storage.damagedSummary')}
+            />
+          </View>
+        )}
+        {children}
+      </>
+    );
   }
   return (
     <Screen>
@@ -44,3 +69,7 @@ export function RequireStorage({ children }: PropsWithChildren) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  damageNotice: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
+});

@@ -85,7 +85,7 @@ export const sos = {
     offering:
       'Your SOS is no longer repeated. Until it is an hour old, it still goes to each phone that comes near.',
     unsaved:
-      'Your saved data did not open. If Holdfast closes, this SOS stops and cannot be cancelled.',
+      'This SOS could not be saved on your phone. Keep Holdfast open: if it closes, the SOS may stop and you may not be able to cancel it.',
     keepOpen: {
       android: 'You can lock the phone. Do not force Holdfast to stop.',
       ios: 'Keep this screen open: a locked iPhone is harder to find. Do not swipe Holdfast away.',

@@ -1,5 +1,8 @@
 export const storage = {
   failedTitle: 'Your saved data did not open',
+  damagedTitle: 'Some saved data could not be read',
+  damagedSummary:
+    'Some saved data could not be read. Things may be missing here.',
   failure: {
     keystoreUnavailable:
       'The phone would not release the key. Unlock it and try again. Nothing was deleted.',
@@ -7,6 +10,8 @@ export const storage = {
       'Its key is no longer on this phone. Try again, or wipe all data in Settings to start afresh.',
     databaseUnreadable:
       'The data could not be read and may be damaged. Try again, or wipe all data in Settings to start afresh.',
+    databaseDamaged:
+      'Guides, maps or alerts may be missing. SOS and the emergency cards still work. If restarting Holdfast does not help, wait until you are online, then wipe all data in Settings and download again.',
     databaseTooNew:
       'It was saved by a newer Holdfast. Update the app. Nothing was deleted.',
     diskFull:

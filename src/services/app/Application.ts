@@ -5,6 +5,7 @@ import type { StorageFailure } from '../../models/storageFailure';
 import { isDiskFull } from '../../storage/isDiskFull';
 import { openStorage, type Storage } from '../../storage/openStorage';
 import { StorageError } from '../../storage/StorageError';
+import { subscribeToValue } from '../../utils/subscribeToValue';
 import { deleteOverlayFiles } from '../maps/OverlayCache';
 import {
   attachStorage,
@@ -101,6 +102,7 @@ export class Application {
         services: createServices(core, storage),
         isLaunching: false,
       });
+      this.subscribeToReadFailure(core.scope, storage);
     } catch (error) {
       await Promise.allSettled([
         storage?.close(),
@@ -112,6 +114,21 @@ export class Application {
         isLaunching: false,
       });
     }
+  }
+
+  /** The services keep running, because the rest of the database is still readable. */
+  private subscribeToReadFailure(scope: Scope, { database }: Storage): void {
+    scope.addCleanup(
+      subscribeToValue(
+        database.store,
+        state => state.hasReadFailed,
+        hasReadFailed => {
+          if (hasReadFailed) {
+            this.store.setState({ storageFailure: 'databaseDamaged' });
+          }
+        },
+      ),
+    );
   }
 
   private async classifyFailure(error: unknown): Promise<StorageFailure> {

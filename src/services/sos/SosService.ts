@@ -54,6 +54,7 @@ export class SosService {
   /** Oldest first. Two are active only when one began before storage revealed the other. */
   private broadcasts: Broadcast[] = [];
   private signingKey: Uint8Array | null = null;
+  private hasSaveFailed = false;
   private cancelHoldTimer: CancelTimer | null = null;
 
   constructor(
@@ -70,6 +71,10 @@ export class SosService {
         broadcasts: this.broadcasts.map(({ state }) => state),
       }),
       onError: error => scope.reportError(error),
+      onWriteFinished: isSaved => {
+        this.hasSaveFailed = !isSaved;
+        this.updateOutgoing();
+      },
     });
     mesh.addListener(event => this.handleMeshEvent(event));
     scope.addCleanup(
@@ -268,7 +273,7 @@ export class SosService {
         ? describeBroadcast(broadcast.identity, broadcast.state, {
             isBluetoothOn: this.dependencies.bluetooth.isOn,
             hasStopped: broadcast.hasStopped(),
-            isStorageOpen: this.signingKey !== null,
+            isUnsaved: this.signingKey === null || this.hasSaveFailed,
           })
         : null,
     });

@@ -6,7 +6,7 @@ import type { BroadcastState } from './broadcastState';
 interface BroadcastConditions {
   isBluetoothOn: boolean;
   hasStopped: boolean;
-  isStorageOpen: boolean;
+  isUnsaved: boolean;
 }
 
 function getPhase(
@@ -53,6 +53,6 @@ export function describeBroadcast(
     peerCount: relayFlags.length,
     relayCount,
     isCancelAcknowledged: state.isCancelAcknowledged,
-    isUnsaved: !conditions.isStorageOpen,
+    isUnsaved: conditions.isUnsaved,
   };
 }
