@@ -118,6 +118,7 @@ describe('guide search', () => {
     ['tourni', 'severe-bleeding'],
     ['chest pa', 'heart-attack'],
     ['cpr ba', 'cpr-infant'],
+    ['baby not brea', 'cpr-infant'],
     ['quemad', 'burns'],
     ['earthqauke', 'earthquake'],
   ])('"%s" lists %s first', (text, expectedGuideId) => {

@@ -33,6 +33,7 @@ describe('age', () => {
     ['mi bebé de 2 años no respira', 'cpr-child#steps'],
     ['18 month old not breathing', 'cpr-child#steps'],
     ['my 1.5 year old is choking', 'choking-adult#steps'],
+    ['my baby has chest pain', null],
     ['how to do CPR', 'cpr-adult#steps'],
     ['my son is 25 and not breathing', 'cpr-adult#steps'],
     ['she is 8 months pregnant and not breathing', 'cpr-adult#steps'],
@@ -105,10 +106,18 @@ describe('breathing and consciousness', () => {
     ['baby was under the bath water and is not breathing', 'drowning#baby'],
     ['took heroin and stopped breathing', 'opioid-overdose#steps'],
     ['he choked and is now unconscious', 'choking-adult#unresponsive'],
+    ['she drank too much and passed out', 'poisoning#alcohol'],
     ['electrocuted and not breathing', 'electric-shock#steps'],
     ['stung by a wasp and cannot breathe', 'anaphylaxis#steps'],
     ['he is choking but not unconscious', 'choking-adult#steps'],
   ]);
+
+  test('unknown breathing gets the breathing check, with CPR offered', () => {
+    expect(askQuestion("he won't wake up")).toMatchObject({
+      chunkId: 'recovery-position#recognise',
+      runnerUpGuideIds: ['cpr-adult'],
+    });
+  });
 
   test('every triage target exists in the library', () => {
     const ids = guides.flatMap(({ id, sections }) => [
@@ -165,6 +174,11 @@ describe('section', () => {
     ['how do I put on a tourniquet', 'severe-bleeding#tourniquet'],
     ['when does a burn need a doctor', 'burns#get-help'],
     ['can I put butter on a burn', 'burns#never'],
+    ['how do you treat a person struck by lightning', 'lightning#struck'],
+    [
+      'she just had the baby and is bleeding heavily',
+      'emergency-childbirth#bleeding',
+    ],
     ['the pan caught fire', 'home-fire#cooking'],
     ['a piece of glass in his eye', 'eye-injury#pierced'],
   ]);

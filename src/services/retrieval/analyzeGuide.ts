@@ -100,7 +100,7 @@ export function analyzeGuide(guide: IndexableGuide): GuideAnalysis {
     FIELD_WEIGHTS.guide.title,
   );
 
-  const sectionStrengths = guide.sections.map(section => {
+  const sectionStrengths = guide.sections.map((section, sectionIndex) => {
     const counts: FeatureVector = new Map();
     const addLabel = (label: string, weight: number) => {
       const terms = analyzeText(label);
@@ -111,6 +111,14 @@ export function analyzeGuide(guide: IndexableGuide): GuideAnalysis {
     section.searchTerms
       .filter(term => !ROLE_MARKERS.has(term))
       .forEach(term => addLabel(term, FIELD_WEIGHTS.section.searchTerm));
+    if (sectionIndex > 0) {
+      const subtopics = compact(section.searchTerms.map(extractTopicTerm));
+      addCounts(
+        counts,
+        subtopics.map(getTopicFeature),
+        FIELD_WEIGHTS.section.heading,
+      );
+    }
     const bodyTerms = analyzeText(section.body.replace(/\(guide:.*?\)/g, ''));
     addCounts(counts, bodyTerms, FIELD_WEIGHTS.section.body);
     addCounts(guideCounts, bodyTerms, FIELD_WEIGHTS.guide.body);

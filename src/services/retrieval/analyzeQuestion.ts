@@ -1,4 +1,4 @@
-import { uniq } from 'es-toolkit';
+import { isEqual, uniq } from 'es-toolkit';
 import { correctSpelling } from './correctSpelling';
 import { detectAge, type DetectedAge } from './detectAge';
 import { detectRoles, isAboutAnimal, type Role } from './detectSubject';
@@ -8,12 +8,13 @@ import {
   getTopicFeature,
   splitFeature,
 } from './extractTerms';
+import { getLexicon } from './lexicon';
 import {
   ACTION_REQUEST_PATTERN,
   QUESTION_PATTERN,
   SECTION_INTENTS,
 } from './lexicon/questionForms';
-import { TRIAGE_RULES } from './lexicon/triageRules';
+import { TRIAGE_RULES, UNKNOWN_BREATHING_TARGETS } from './lexicon/triageRules';
 import type { SearchIndex } from './SearchIndex';
 import { splitWords, stemWord } from './tokenize';
 
@@ -40,6 +41,12 @@ const DOUBTFUL_BREATHING_PATTERN =
   /\b(?:not|unsur)(?: (?:look|seem|think|sure|know|sign|appear|see|feel|hear|tell|believ|sound|find))* breath\b/;
 
 export function findTriageTargets(terms: string[]): string[] {
+  const contentTerms = terms.filter(
+    term => !getLexicon().genericTerms.has(term),
+  );
+  if (isEqual(contentTerms, [stemWord('unconscious')])) {
+    return UNKNOWN_BREATHING_TARGETS;
+  }
   const rule = TRIAGE_RULES.find(({ conditions }) =>
     conditions.every(concepts =>
       concepts.split(' ').some(concept => terms.includes(stemWord(concept))),
@@ -81,12 +88,12 @@ export function analyzeQuestion(index: SearchIndex, question: string): Query {
   );
   const terms = uniq(termSequence);
   const pairs = uniq(extractPairs(termSequence));
-  const features = [...terms, ...pairs];
+  const features = [...terms, ...pairs, ...terms.map(getTopicFeature)];
   return {
     text,
     terms,
     pairs,
-    guideFeatures: [...features, ...terms.map(getTopicFeature)],
+    guideFeatures: features,
     // Most sections are for adults without saying so.
     sectionFeatures: features.filter(
       feature => !splitFeature(feature).includes('adult'),

@@ -44,7 +44,7 @@ const AGE_PATTERNS = [
 ].map(pattern => new RegExp(`\\b${pattern}\\b`, 'g'));
 
 const UNDER_ONE_PATTERN =
-  /\b(?:under|less than|younger than|not yet|almost|nearly|menor de|menos de) (?:the age of |age )?(?:(?:1|one|a|un) (?:year|yr|ano)(?: old)?|(?:12|twelve) months(?: old)?|(?:1|one)s?$)/g;
+  /\b(?:under|less than|younger than|half|not yet|almost|nearly|menor de|menos de) (?:the age of |age )?(?:(?:1|one|a|un) (?:year|yr|ano)(?: old)?|(?:12|twelve) months(?: old)?|(?:1|one)s?$)/g;
 const NOT_A_PERSON_PATTERN =
   /\bbaby (?:aspirin|oil|wipes?|sitter|powder)\b|\b(?:girl|boy) friend\b|\b(?:cuales|que) son\b/g;
 const OTHER_BABY_PATTERN =

@@ -7,7 +7,12 @@ import type { SearchIndex } from './SearchIndex';
 /** A chunk's vector joins unit vectors with these squared weights, so its cosine is this weighted sum. */
 const PART_WEIGHTS = { guide: 0.82, section: 0.09, embedding: 0.09 };
 /** Added to the section cosine of the section that the form of the question calls for. */
-const SECTION_PRIORS = { intended: 0.3, description: 0.07, specific: 0.03 };
+const SECTION_PRIORS = {
+  triage: 1,
+  intended: 0.3,
+  description: 0.07,
+  specific: 0.03,
+};
 /** Scales the background sections, which a description of an emergency must not land on. */
 const BACKGROUND_FACTORS = { description: 0.1, specific: 0.9 };
 /** Applies to steps for children when the question gives no age. */
@@ -83,7 +88,8 @@ function scoreSections(guide: IndexedGuide, cosines: number[], query: Query) {
   return allowed.map(section => {
     const cosine = cosines[guide.sections.indexOf(section)] ?? 0;
     if (section === intendedSection) {
-      return { section, score: cosine + SECTION_PRIORS.intended };
+      const reason = query.triageTargets.length > 0 ? 'triage' : 'intended';
+      return { section, score: cosine + SECTION_PRIORS[reason] };
     }
     if (section === actionSection) {
       return { section, score: cosine + SECTION_PRIORS[form] };
@@ -116,10 +122,16 @@ function findCandidateGuides(index: SearchIndex, query: Query): GuideMatch[] {
         .slice(0, CANDIDATE_GUIDE_COUNT);
 }
 
-/** Guides that split one topic by age do not compete with each other. */
+/** Guides that split one topic by age, such as `cpr-adult` and `cpr-child`, are not rivals. */
+function isSameTopic(first: IndexedGuide, second: IndexedGuide): boolean {
+  return first.ages && second.ages
+    ? first.id.split('-')[0] === second.id.split('-')[0]
+    : first === second;
+}
+
 function computeMargin({ guide, cosine }: GuideMatch, matches: GuideMatch[]) {
   const rivalCosines = matches
-    .filter(rival => rival.guide !== guide && !(guide.ages && rival.guide.ages))
+    .filter(rival => !isSameTopic(guide, rival.guide))
     .map(rival => rival.cosine);
   const rivalCosine = Math.max(0, ...rivalCosines);
   return (cosine - rivalCosine) / Math.max(cosine, rivalCosine, Number.EPSILON);

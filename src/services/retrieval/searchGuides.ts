@@ -68,7 +68,10 @@ export function searchGuides(
   if (words.length === 0) {
     return [];
   }
-  const chunks = listQueries(index, words)
+  const queries = listQueries(index, words);
+  // "Baby not brea" is read as "breathing", never as "breast".
+  const urgentQueries = queries.filter(query => query.triageTargets.length > 0);
+  const chunks = (urgentQueries.length > 0 ? urgentQueries : queries)
     .flatMap(query => findChunks(index, query))
     .sort((first, second) => second.score - first.score);
   const minScore = MIN_SCORE_SHARE * (chunks[0]?.score ?? 0);

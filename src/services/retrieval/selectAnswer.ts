@@ -50,10 +50,20 @@ function findOtherAgeGroups(
   });
 }
 
-function findRunnerUpGuideIds(chunks: RankedChunk[], best: RankedChunk) {
+function findRunnerUpGuideIds(
+  query: Query,
+  chunks: RankedChunk[],
+  best: RankedChunk,
+) {
+  const minScore =
+    query.triageTargets.length > 0
+      ? -Infinity
+      : MIN_RUNNER_UP_SHARE * best.score;
   const closeChunks = chunks.filter(
     ({ guide, score }) =>
-      guide !== best.guide && score >= MIN_RUNNER_UP_SHARE * best.score,
+      guide !== best.guide &&
+      score >= minScore &&
+      (!guide.ages || guide.ages.includes(query.age?.group ?? 'adult')),
   );
   return uniq(closeChunks.map(({ guide }) => guide.id)).slice(
     0,
@@ -95,7 +105,7 @@ export function selectAnswer(
   return {
     kind: 'found',
     chunks: chunks.slice(chunks.indexOf(best)).slice(0, CHUNK_COUNT),
-    runnerUpGuideIds: findRunnerUpGuideIds(chunks, best),
+    runnerUpGuideIds: findRunnerUpGuideIds(query, chunks, best),
     otherAgeGroups: findOtherAgeGroups(index, query, best),
   };
 }

@@ -32,6 +32,7 @@ eye: eyeball, eyelid, cornea
 nose: nostril, nasal
 head: skull, forehead, scalp
 tooth: molar, incisor
+dust: sawdust, soot
 bath: bathtub, tub
 boat: kayak, canoe, dinghy, sailboat, yacht, raft
 artery: carotid, femoral

@@ -108,6 +108,7 @@ speak: hablar, habla
 pull: sacamos, saque, sacaron
 firemaking fire: hacer fuego, encender fuego, hago fuego
 missing child: nino perdido, nina perdida, perdio hijo, perdio hija
+chestpain pain: dolor de pecho, dolor en pecho, duele pecho, duele mucho pecho
 move: mover, mueve
 side: lado
 mouth droop: boca torcida, torcio boca, boca chueca

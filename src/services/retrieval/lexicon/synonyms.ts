@@ -3,7 +3,7 @@
  * The longest variant wins. Inflections and filler words need not be listed.
  */
 export const SYNONYMS = `
-not: no, cannot, couldnt, wouldnt, shouldnt, without, unable to, lack of, not choking, not drowning
+not: no, cannot, couldnt, wouldnt, shouldnt, without, unable to, lack of, not choking, not drowning, no fever, not fever, without fever
 apnea: not breathing, stop breathing, quit breathing, no longer breathing, no breathing, nonbreathing, non breathing, breathing stopped, not moving or breathing, not taking breaths, no sign of breathing, no sign of life, respiratory arrest, agonal, no pulse, not pulse, cannot find pulse, cannot feel pulse, without pulse, pulseless, no heartbeat, heart stopped, heart not beating, lifeless
 unconscious apnea: not responding or breathing, not breathing or responding, not conscious or breathing, not awake or breathing, not waking or breathing
 dyspnea: cannot breathe, unable to breathe, trouble breathing, difficulty breathing, difficulty in breathing, breathing difficulty, breathing problem, struggling to breathe, struggling for breath, hard to breathe, hardly breathe, barely breathe, short of breath, shortness of breath, out of breath, breathless, cannot catch breath, cannot get air, fighting for breath, hard time breathing, laboured breathing
@@ -40,7 +40,7 @@ naloxone: narcan
 opioid: opiate, narcotic
 overdose: od, oded, over dose
 bleed: bled, haemorrhage, hemorrhage, blood loss, lose blood, loss of blood, bloody
-blood bleed: much blood, lot of blood, blood everywhere, blood all over, covered in blood, blood coming, blood pouring, pouring blood, blood not stop
+blood bleed: much blood, lot of blood, blood everywhere, blood all over, covered in blood, blood pouring, pouring blood, blood not stop
 blood bleed spurt: blood shooting, blood spurting, blood squirting, blood gushing, blood spraying, blood pumping
 nosebleed nose bleed: nosebleed, nose bleed, bloody nose, bleeding nose, bleeding from nose, epistaxis
 tourniquet: turniket, tornaquet
@@ -114,7 +114,7 @@ missing child: lost child, lost kid, lost son, lost daughter, lost toddler, chil
 runover car: run over by, got run over, ran over by
 runover: run over
 inject drug: shot up, shooting up
-nowater water: no water, without water, out of water, need water, nothing to drink
+nowater water: no water, without water, ran out of water, run out of water, need water, nothing to drink
 face: facial
 beach: seaside, seashore, seafront, beachfront, shoreline
 coast: coastal, coastline
@@ -144,6 +144,12 @@ clutch: grip, grasp
 unconscious: not answering, not keep awake, cannot keep awake
 graze: skinned knee, skinned elbow
 leanto shelter: make lean to, build lean to
+chestpain pain: chest pain, pain in chest, chest hurts
+thunderclap: worst headache, sudden severe headache, thunderclap headache
+drunk alcohol: drank too much, too much to drink
+swallow pill: got into medicine, got into pills, got into meds, got into medication, got into tablets
+lightningstrike lightning: struck by lightning, hit by lightning, struck by lightening, hit by lightening
+postpartum: post partum, after giving birth, after birth, after delivery
 ruined: lost everything
 relationship: break up, broke up, breakup
 swallow: ingest, ingestion, gulp
@@ -237,7 +243,7 @@ antihistamine: anti histamine
 hayfever: hay fever
 fever: feverish, febrile, pyrexia, high temperature, burning up, running temperature
 temperature: temp
-suicide: suicidal, kill myself, kill himself, kill herself, kill themselves, end life, end all, take own life, want to die, wanna die, not want to live, not want to alive, not want to exist, cannot take anymore, hang myself, hang himself, hang herself, better off dead, better off without, cannot go on, not want to here, not want here, ending things, want all to stop, want all to end, unalive, kms
+suicide: suicidal, kill myself, kill himself, kill herself, kill themselves, end life, end all, take own life, want to die, wanna die, not want to live, not want to alive, not want to exist, cannot take anymore, hang myself, hang himself, hang herself, better off dead, done with life, nobody miss, better off without, cannot go on, not want to here, not want here, ending things, want all to stop, want all to end, unalive, kms
 selfharm: self harm, to hurt myself, about hurting myself, of hurting myself, to hurt himself, to hurt herself, harm myself, harm herself, harm himself
 hotdog: hot dog
 gobag kit: go bag, grab bag, bug out bag, bugout bag

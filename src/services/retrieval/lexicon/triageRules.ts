@@ -8,6 +8,12 @@ export interface TriageRule {
 const CPR_GUIDES = ['cpr-adult', 'cpr-child', 'cpr-infant'];
 const COLLAPSED = 'apnea unconscious';
 
+/** For "he won't wake up" and nothing more: check the breathing, with CPR beside it. */
+export const UNKNOWN_BREATHING_TARGETS = [
+  'recovery-position#recognise',
+  ...CPR_GUIDES,
+];
+
 /**
  * Breathing and consciousness outrank every other word: "cut his hand and is not breathing"
  * needs CPR. A cause counts only when it changes the first steps. The first match wins.
@@ -75,6 +81,10 @@ export const TRIAGE_RULES: TriageRule[] = [
   {
     conditions: ['dyspnea', 'swallow eat'],
     targets: ['choking-adult', 'choking-infant', 'poisoning'],
+  },
+  {
+    conditions: ['unconscious faint', 'alcohol'],
+    targets: ['poisoning#alcohol', 'opioid-overdose'],
   },
   {
     conditions: ['unconscious', 'diabetes hypoglycemia insulin'],

@@ -69,7 +69,7 @@ export const EMERGENCY_WORDS = `cpr aed heimlich epipen anaphylaxis tourniquet n
   heartattack cardiacarrest concussion nosebleed splint splinter sprain dislocation fracture hypoglycemia dehydration
   seizure unconscious carbonmonoxide suicide selfharm rabies sepsis jumpstart fema gobag antivenom foodpoisoning
   hyperventilate faint sunburn blister diarrhea paracetamol ibuprofen diphenhydramine cetirizine loratadine antihistamine
-  firemaking asthma wound conscious choke`;
+  firemaking asthma wound conscious choke spine casualty chestpain thunderclap`;
 
 /** Words that mark a question as being about giving care or staying safe. */
 export const CARE_WORDS = `treat firstaid casualty emergency disaster survive rescue rescuer doctor safe safety dangerous
