@@ -125,6 +125,14 @@ test.each([
   expect(result.title).toBe(expectedTitle);
 });
 
+test('an unreadable stored index is rebuilt', async () => {
+  const app = await startWithMedications();
+  const { scope, storage, retrieval } = app.services;
+  jest.spyOn(scope, 'reportError').mockImplementation(() => {});
+  await writeDocument(storage.database.orm, 'searchIndex', {});
+  expect((await retrieval.retrieveGuidance(QUESTION)).kind).toBe('found');
+});
+
 test('low battery mode pauses embedding, which resumes after a restart without repeats', async () => {
   const app = await startWithEmbedder(
     createObservedRuntime(() =>

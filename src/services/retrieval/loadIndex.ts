@@ -38,14 +38,11 @@ function listIndexedEntries({ device, packs }: IndexDependencies) {
   );
 }
 
-async function readIndexableGuides(
-  { device, storage }: IndexDependencies,
+/** The app's copy of the pack, or else only its titles. */
+function listFallbackGuides(
+  { device }: IndexDependencies,
   entry: CatalogEntry,
-): Promise<IndexableGuide[]> {
-  const installedGuides = await readPackGuides(storage.database.orm, entry.id);
-  if (installedGuides.length > 0) {
-    return installedGuides;
-  }
+): IndexableGuide[] {
   const bundledJson = device.bundledContent.packFiles[entry.file];
   if (bundledJson) {
     return JSON.parse(bundledJson).guides;
@@ -113,16 +110,31 @@ export async function loadIndex(
   const { englishWords } = device.bundledContent;
   const entries = listIndexedEntries(dependencies);
   const fingerprint = computeFingerprint(dependencies, entries);
-  const stored = await readDocument(orm, DOCUMENT_KEY, storedIndexSchema);
+  const stored = await readDocument(orm, DOCUMENT_KEY, storedIndexSchema).catch(
+    error => scope.reportError(error),
+  );
   if (stored?.fingerprint === fingerprint) {
     return new SearchIndex(stored.data, englishWords);
   }
   const guides: IndexableGuide[] = [];
+  let hasReadFailed = false;
   for (const entry of entries) {
-    guides.push(...(await readIndexableGuides(dependencies, entry)));
+    const installedGuides = await readPackGuides(orm, entry.id).catch(error =>
+      scope.reportError(error),
+    );
+    hasReadFailed ||= !installedGuides;
+    guides.push(
+      ...(installedGuides?.length
+        ? installedGuides
+        : listFallbackGuides(dependencies, entry)),
+    );
   }
   const data = await buildIndex(guides, createTimeSlicer(device.clock));
-  // Not awaited, so that a full disk cannot withhold an answer.
-  scope.runTask(() => writeDocument(orm, DOCUMENT_KEY, { fingerprint, data }));
+  if (!hasReadFailed) {
+    // Not awaited, so that a full disk cannot withhold an answer.
+    scope.runTask(() =>
+      writeDocument(orm, DOCUMENT_KEY, { fingerprint, data }),
+    );
+  }
   return new SearchIndex(data, englishWords);
 }
