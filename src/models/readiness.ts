@@ -5,7 +5,8 @@ export type ReadinessCheckId =
   | 'resources'
   | 'models'
   | 'bluetooth'
-  | 'notifications';
+  | 'notifications'
+  | 'profile';
 
 /** In order of precedence when several downloads are described as one. */
 export const PENDING_STATUSES = [

@@ -1,4 +1,5 @@
 import { expect, test } from './support/fixtures';
+import { downloadRegion } from './support/mapActions';
 
 // The fill of Patterson Park in the sample tiles.
 const PARK_COLOR = [200, 230, 184, 255];
@@ -7,16 +8,7 @@ test.use({ viewport: { width: 390, height: 844 } });
 
 async function saveRegion(phone) {
   await phone.completeFirstRun();
-  await phone.openTab('Map');
-  await phone.tapButton('Offline regions');
-  await phone.tapButton('Choose an area');
-  await phone.tapButton('Zoom in');
-  await phone.screen.getByRole('textbox', { name: 'Name' }).fill('Home');
-  await phone.tapButton(/^Download: \d+ tiles, about/);
-  await expect(phone.getText('Ready', { exact: true })).toBeVisible({
-    timeout: 30_000,
-  });
-  await phone.goBack();
+  await downloadRegion(phone);
 }
 
 async function openResource(phone, query, name) {

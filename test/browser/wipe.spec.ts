@@ -1,5 +1,11 @@
 import { expect, test } from './support/fixtures';
 import { addPhone, holdSos } from './support/sosActions';
+import {
+  getStick,
+  pairStick,
+  saveProfile,
+  setStickDistance,
+} from './support/stickActions';
 
 test('acceptance 12: a wipe and a restart show first run and empty libraries', async ({
   page,
@@ -46,4 +52,35 @@ test('a wipe during an SOS waits until “I’m safe” has been received', asyn
 
   await expect(phone.getButton('Get started')).toBeVisible();
   await expect(receiver.getText('The sender is safe')).toBeVisible();
+});
+
+test.describe('with a paired stick', () => {
+  test.beforeEach(async ({ page, phone }) => {
+    await phone.completeFirstRun();
+    await saveProfile(phone);
+    await pairStick(phone);
+    await expect(getStick(page)).toContainText('Penicillin');
+    await phone.goBack();
+    await phone.openTab('Settings');
+  });
+
+  test('a wipe erases the stick', async ({ page, phone }) => {
+    await phone.tapButton('Wipe all data');
+    await phone.tapButton('Wipe everything');
+
+    await expect(phone.getButton('Get started')).toBeVisible();
+    await expect(getStick(page)).not.toContainText('Penicillin');
+  });
+
+  test('a wipe warns that a stick out of range keeps the profile', async ({
+    page,
+    phone,
+  }) => {
+    await setStickDistance(page, 'Out of range');
+    await phone.tapButton('Wipe all data');
+    await expect(phone.getText('Your stick is out of reach')).toBeVisible();
+    await phone.tapButton('Wipe everything');
+
+    await expect(phone.getText('Your stick was not erased')).toBeVisible();
+  });
 });

@@ -21,6 +21,7 @@ test('a new install meets no check', async () => {
     models: 'missing',
     bluetooth: 'missing',
     notifications: 'missing',
+    profile: 'missing',
   });
 });
 
@@ -32,6 +33,7 @@ test('a build without model or tile addresses offers neither', async () => {
     'resources',
     'bluetooth',
     'notifications',
+    'profile',
   ]);
 });
 

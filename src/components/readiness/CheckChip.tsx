@@ -1,6 +1,7 @@
 import { t } from '../../i18n';
 import { formatBytes } from '../../i18n/format';
 import type { ReadinessCheck, ReadinessCheckId } from '../../models/readiness';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useServices } from '../../stores/appStore';
 import { showToastOnFailure } from '../../stores/toastStore';
 import { Chip } from '../common/Chip';
@@ -14,11 +15,17 @@ const CHECK_ICONS: Record<ReadinessCheckId, IconName> = {
   models: 'memory',
   bluetooth: 'bluetooth',
   notifications: 'notifications',
+  profile: 'medical-information',
 };
 
 /** A check that is not met. A tap resolves it. */
 export function CheckChip({ id, remainingBytes }: ReadinessCheck) {
   const { readiness } = useServices();
+  const navigation = useAppNavigation();
+  const resolveCheck = () =>
+    id === 'profile'
+      ? navigation.navigate('MedicalProfile')
+      : showToastOnFailure(readiness.resolveCheck(id));
   const name = t(`readiness.checks.${id}`);
   const text =
     remainingBytes >= MIN_DISPLAYED_BYTES
@@ -35,7 +42,7 @@ export function CheckChip({ id, remainingBytes }: ReadinessCheck) {
         action: t('readiness.setUp'),
         subject: text,
       })}
-      onPress={() => showToastOnFailure(readiness.resolveCheck(id))}
+      onPress={resolveCheck}
     />
   );
 }

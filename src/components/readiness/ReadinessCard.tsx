@@ -81,7 +81,9 @@ function ReadinessSummary() {
           ))}
         </View>
       )}
-      {unmetChecks.length > 0 && <GetReadyButton unmetChecks={unmetChecks} />}
+      {unmetChecks.some(({ id }) => id !== 'profile') && (
+        <GetReadyButton unmetChecks={unmetChecks} />
+      )}
     </Card>
   );
 }

@@ -1,11 +1,16 @@
-import { compact } from 'es-toolkit';
+import { compact, noop } from 'es-toolkit';
 import { useState, type ComponentProps } from 'react';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { t } from '../../i18n';
 import { isOutgoingSosActive, needsDelivery } from '../../models/sos';
-import { useApplication, useCoreServices } from '../../stores/appStore';
+import {
+  useApplication,
+  useCoreServices,
+  useIsStorageOpen,
+} from '../../stores/appStore';
 import { useSosStore } from '../../stores/sosStore';
-import { showToastOnFailure } from '../../stores/toastStore';
+import { useStickState } from '../../stores/stickStore';
+import { showToast, showToastOnFailure } from '../../stores/toastStore';
 import type { ButtonProps } from '../common/Button';
 import { Dialog } from '../common/Dialog';
 
@@ -44,40 +49,54 @@ function useSosStep(): WipeStep | null {
   };
 }
 
-function useConfirmationStep(): WipeStep {
+function useStickWarning(): string | null {
+  const { stick, connection } = useStickState();
+  if (!useIsStorageOpen()) {
+    return t('wipe.stick.unknown');
+  }
+  if (!stick) {
+    return null;
+  }
+  return t(
+    connection === 'connected'
+      ? 'wipe.stick.connected'
+      : 'wipe.stick.outOfReach',
+  );
+}
+
+/** All steps share one Dialog, because iOS cannot present a modal while another is closing. */
+export function WipeDialog({ onDismiss }: { onDismiss(): void }) {
   const application = useApplication();
+  const stickWarning = useStickWarning();
   const isSafeDelivered = useSosStore(
     state => state.outgoing?.isCancelAcknowledged,
   );
   const [isWiping, setIsWiping] = useState(false);
-  const wipeAllData = () => {
+  const wipeAllData = async () => {
     setIsWiping(true);
-    showToastOnFailure(application.wipeAllData(), t('wipe.failed'));
+    const { isStickErased } = await application.wipeAllData();
+    if (!isStickErased) {
+      showToast(t('wipe.stick.notErased'));
+    }
   };
-  return {
+  const step: WipeStep = useSosStep() ?? {
     icon: 'delete-forever',
     tone: 'danger',
     title: t('wipe.title'),
     message: compact([
       isSafeDelivered && t('sos.status.cancelReceived'),
       t('wipe.message'),
+      stickWarning,
     ]).join('\n\n'),
     actions: [
       {
-        label: t('wipe.confirm'),
+        label: t(isWiping ? 'wipe.inProgress' : 'wipe.confirm'),
         variant: 'danger',
         disabled: isWiping,
-        onPress: wipeAllData,
+        onPress: () => showToastOnFailure(wipeAllData(), t('wipe.failed')),
       },
     ],
   };
-}
-
-/** All steps share one Dialog, because iOS cannot present a modal while another is closing. */
-export function WipeDialog({ onDismiss }: { onDismiss(): void }) {
-  const sosStep = useSosStep();
-  const confirmationStep = useConfirmationStep();
-  const step = sosStep ?? confirmationStep;
   useAnnouncement(step.message);
-  return <Dialog {...step} onDismiss={onDismiss} />;
+  return <Dialog {...step} onDismiss={isWiping ? noop : onDismiss} />;
 }

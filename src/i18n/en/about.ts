@@ -40,11 +40,11 @@ export const about = {
         'While Bluetooth is on. Also in the background, unless you turn that off.',
     },
     stick: {
-      title: 'Your medical profile',
-      content: 'Blood type, allergies, medications and emergency contact',
+      title: 'Your stick',
+      content: 'Your medical profile, and your SOS for it to pass on',
       recipient:
-        'Your own stick, over Bluetooth. Anyone who holds it can read its display.',
-      trigger: 'When you pair a stick, and when you edit the profile',
+        'Your own stick, over encrypted Bluetooth. Anyone who holds it can read its display.',
+      trigger: 'When you pair it, edit the profile or send an SOS',
     },
     tiles: {
       title: 'Maps',

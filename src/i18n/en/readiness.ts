@@ -17,5 +17,6 @@ export const readiness = {
     models: 'Language model',
     bluetooth: 'Bluetooth',
     notifications: 'Notifications',
+    profile: 'Medical profile',
   },
 };

@@ -12,7 +12,7 @@ export const settings = {
   analyticsDescription: 'Send crash reports, and nothing else',
   lowBattery: {
     title: 'Low battery mode',
-    description: 'Saves power. An SOS is never slowed.',
+    description: 'Saves power. Your SOS is never slowed.',
     effects:
       'The screen is dark, answers skip the language model, map and model downloads wait, and Holdfast looks for other phones less often.',
   },

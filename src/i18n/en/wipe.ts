@@ -6,6 +6,15 @@ export const wipe = {
     'Your guides, maps, questions, medical profile and settings will be erased from this phone. This cannot be undone.',
   confirm: 'Wipe everything',
   failed: 'The wipe did not finish. Try again.',
+  inProgress: 'Wiping…',
+  stick: {
+    connected: 'Your stick will be erased and unpaired too.',
+    outOfReach:
+      'Your stick is out of reach, so it will keep showing your medical profile. To erase it yourself, tap its top bar, then Erase.',
+    unknown:
+      'If you have a stick, erase it yourself: tap its top bar, then Erase.',
+    notErased: 'Your stick was not erased. Tap its top bar, then Erase.',
+  },
   activeSos: {
     title: 'Your SOS is still active',
     message:

@@ -42,8 +42,12 @@ export class Application {
   }
 
   /** Deleting the database commits the wipe; opening storage then erases the rest. */
-  wipeAllData(): Promise<void> {
+  wipeAllData(): Promise<{ isStickErased: boolean }> {
     return this.storageMutex.runExclusive(async () => {
+      // First, because stopping the services closes the stick's connection.
+      const isStickErased = await this.store
+        .getState()
+        .core.stick.unpairStick();
       try {
         // A database that fails to close must still be deleted.
         await this.stopServices().catch(this.device.diagnostics.logError);
@@ -58,6 +62,7 @@ export class Application {
       if (storageFailure) {
         throw new Error(`Wipe is incomplete: storageFailure=${storageFailure}`);
       }
+      return { isStickErased };
     });
   }
 

@@ -69,7 +69,7 @@ export class ReadinessService {
     ]);
   }
 
-  async resolveCheck(id: ReadinessCheckId): Promise<void> {
+  async resolveCheck(id: Exclude<ReadinessCheckId, 'profile'>): Promise<void> {
     const { permissions, bluetooth, packs, languageModels } = this.dependencies;
     switch (id) {
       case 'guides':

@@ -1,5 +1,6 @@
 import { compact, sumBy } from 'es-toolkit';
 import { listMissingModels } from '../../models/languageModel';
+import { hasProfileContent } from '../../models/profile';
 import {
   findPendingStatus,
   type ReadinessCheck,
@@ -15,6 +16,7 @@ export const CHECKED_SERVICES = [
   'permissions',
   'location',
   'bluetooth',
+  'profile',
   'packs',
   'languageModels',
   'regions',
@@ -81,7 +83,7 @@ function createCheck(id: ReadinessCheckId, isReady: boolean): ReadinessCheck {
 export function listChecks(
   dependencies: ReadinessDependencies,
 ): ReadinessCheck[] {
-  const { permissions, bluetooth, packs, languageModels, regions } =
+  const { permissions, bluetooth, profile, packs, languageModels, regions } =
     dependencies;
   const isLoaded = [packs, languageModels, regions].every(
     ({ store }) => store.getState().isLoaded,
@@ -98,5 +100,6 @@ export function listChecks(
     checkModels(dependencies),
     hasBluetooth && createCheck('bluetooth', bluetooth.isOn),
     notifications && createCheck('notifications', notifications === 'granted'),
+    createCheck('profile', hasProfileContent(profile.store.getState())),
   ]);
 }

@@ -17,6 +17,8 @@ export const test = base.extend<{
   },
   async phone({ page, consoleErrors }, provide) {
     await page.goto(process.env.WORKBENCH_URL);
+    // The workbench fetches the stick's firmware first, which can outlast the load event.
+    await page.waitForFunction(() => 'workbench' in window);
     await provide(new PhoneDriver(page, 'A'));
     expect(consoleErrors).toEqual([]);
   },
