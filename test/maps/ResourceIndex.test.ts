@@ -74,3 +74,19 @@ test('nothing clusters at the highest zooms', async () => {
 
   expect(index.findPins([-180, -85, 180, 85], 18)).toHaveLength(2);
 });
+
+test.each(['1999', 'hospital 19', '1998 1999', 'absent'])(
+  'searching "%s" gives the same result after prepareSearch',
+  async query => {
+    const index = await buildIndex();
+    const expectedResults = index.findNearest(RESOURCE_CENTER, {
+      limit: 9,
+      query,
+    });
+    await index.prepareSearch(systemClock);
+
+    expect(index.findNearest(RESOURCE_CENTER, { limit: 9, query })).toEqual(
+      expectedResults,
+    );
+  },
+);

@@ -14,16 +14,19 @@ import {
   type ResourceKind,
   type ResourcePin,
 } from '../../models/resource';
+import { normalizeName } from '../../utils/normalizeName';
 import { buildPointTree } from './buildPointTree';
 import { clusterResources } from './clusterResources';
-import { normalizeName } from '../../utils/normalizeName';
+import { runIncrementally, type IncrementalTask } from './incrementalTask';
 
 interface CategoryIndex {
   category: ResourceCategory;
   resources: Resource[];
   tree: KDBush;
-  /** Filled on demand by searches. */
+  /** Filled by `prepareSearch`, or on demand by an earlier search. */
   searchTexts: (string | undefined)[];
+  /** Set by `prepareSearch`. One scan of it rules out a category with no match. */
+  joinedSearchText?: string;
 }
 
 interface NearestOptions {
@@ -40,16 +43,32 @@ const getKindSearchText = memoize((kind: ResourceKind) =>
   ),
 );
 
-function createMatcher(
+function getSearchText(
   { resources, searchTexts }: CategoryIndex,
-  words: string[],
-) {
-  return (index: number) => {
-    const { name, kind } = resources[index]!;
-    const text = (searchTexts[index] ??=
-      `${normalizeName(name)} ${getKindSearchText(kind)}`);
-    return words.every(word => text.includes(word));
-  };
+  resourceIndex: number,
+): string {
+  const { name, kind } = resources[resourceIndex]!;
+  return (searchTexts[resourceIndex] ??=
+    `${normalizeName(name)} ${getKindSearchText(kind)}`);
+}
+
+function includesWords(text: string, words: string[]): boolean {
+  return words.every(word => text.includes(word));
+}
+
+function createMatcher(index: CategoryIndex, words: string[]) {
+  return (resourceIndex: number) =>
+    includesWords(getSearchText(index, resourceIndex), words);
+}
+
+function* fillSearchTexts(indexes: CategoryIndex[]): IncrementalTask<void> {
+  for (const index of indexes) {
+    for (const resourceIndex of index.resources.keys()) {
+      getSearchText(index, resourceIndex);
+      yield;
+    }
+    index.joinedSearchText = index.searchTexts.join(' ');
+  }
 }
 
 /** An immutable spatial index with one k-d tree per category, so that a filter scans nothing. */
@@ -75,12 +94,23 @@ export class ResourceIndex {
     return new ResourceIndex(categoryIndexes);
   }
 
+  /** Normalizes every name in time slices, so that the first search does not block the JS thread. */
+  prepareSearch(
+    clock: Pick<Clock, 'getMonotonicTime' | 'yieldThread'>,
+  ): Promise<void> {
+    return runIncrementally(fillSearchTexts(this.categoryIndexes), clock);
+  }
+
   findNearest(
     origin: Coordinates,
     { limit, categories = [], query = '' }: NearestOptions,
   ): NearbyResource[] {
     const words = normalizeName(query).split(' ').filter(Boolean);
     return this.selectCategories(categories)
+      .filter(
+        ({ joinedSearchText }) =>
+          !joinedSearchText || includesWords(joinedSearchText, words),
+      )
       .flatMap(index => {
         const isMatch =
           words.length > 0 ? createMatcher(index, words) : undefined;
@@ -105,10 +135,10 @@ export class ResourceIndex {
   ): ResourcePin[] {
     const visibleResources: Resource[] = [];
     for (const { resources, tree } of this.selectCategories(categories)) {
-      // A fixed order keeps the clusters stable while the viewport moves.
-      for (const index of new Uint32Array(tree.range(...bbox)).sort()) {
-        visibleResources.push(resources[index]!);
-      }
+      // The traversal order is fixed, which keeps the clusters stable while the viewport moves.
+      tree
+        .range(...bbox)
+        .forEach(index => visibleResources.push(resources[index]!));
     }
     return clusterResources(visibleResources, zoom);
   }

@@ -185,6 +185,7 @@ export class ResourceService {
         device.clock,
       );
       this.store.setState({ index, resourceCounts });
+      scope.runTask(() => index.prepareSearch(device.clock));
     });
   }
 }
