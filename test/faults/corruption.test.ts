@@ -11,6 +11,7 @@ import {
   getPack,
   getRegion,
   getStorageFailure,
+  OFFLINE_NETWORK,
   waitForIdle,
 } from './support';
 
@@ -41,10 +42,10 @@ async function createInstallationWithData() {
   };
 }
 
-async function launchWithCorruptTable(tableName) {
+async function launchWithCorruptTable(tableName, deviceOverrides = {}) {
   const installation = await createInstallationWithData();
   await installation.corruptPage(installation.rootPages[tableName]);
-  return installation.launchApp();
+  return installation.launchApp(deviceOverrides);
 }
 
 describe('a corrupt database', () => {
@@ -94,9 +95,10 @@ describe('a corrupt database', () => {
   );
 
   test('claims no successful poll when the stored alerts are unreadable', async () => {
-    const { alerts, network } = (await launchWithCorruptTable('alerts'))
-      .services;
-    network.store.setState({ isOnline: false });
+    const app = await launchWithCorruptTable('alerts', {
+      network: OFFLINE_NETWORK,
+    });
+    const { alerts } = app.services;
     await alerts.ensureStarted();
 
     expect(alerts.repository.getPollRecord('nws').lastOk).toBeNull();

@@ -28,9 +28,16 @@ const SMALLEST_PACK = minBy(
   entry => entry.sizeBytes,
 );
 const SAMPLE_PACKS = [buildSamplePack('1.0.0'), buildSamplePack('2.0.0')];
-const PACK_OUTCOMES = { installed: 'confirmed', failed: 'failed' };
 
 const getTheme = app => app.core.settings.store.getState().theme;
+
+function getPackOutcome(app, packId) {
+  const { state, failure } = getPack(app, packId);
+  if (failure === 'diskFull') {
+    return 'failed';
+  }
+  return state === 'installed' ? 'confirmed' : 'pending';
+}
 
 async function installPack(app, packId) {
   await app.services.packs.installPack(packId);
@@ -50,8 +57,7 @@ const packInstall = {
     return installation.launchApp(deviceOverrides);
   },
   runAction: app => installPack(app, SMALLEST_PACK.id),
-  getOutcome: app =>
-    PACK_OUTCOMES[getPack(app, SMALLEST_PACK.id).state] ?? 'pending',
+  getOutcome: app => getPackOutcome(app, SMALLEST_PACK.id),
   async expectRecovery(app, outcome) {
     const guideCount = SMALLEST_PACK.guides.length;
     const allowedCounts =
@@ -73,7 +79,7 @@ const packUpdate = {
     return app;
   },
   runAction: app => installPack(app, 'knots'),
-  getOutcome: app => PACK_OUTCOMES[getPack(app, 'knots').state] ?? 'pending',
+  getOutcome: app => getPackOutcome(app, 'knots'),
   async expectRecovery(app, outcome) {
     const { installedVersion } = getPack(app, 'knots');
     const allowedVersions =

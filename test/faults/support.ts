@@ -15,6 +15,8 @@ export const BUNDLED_CONTENT = readBundledContent();
 /** One tile at each zoom level. */
 export const BLOCK_BBOX = [-76.5791, 39.2884, -76.5789, 39.2886];
 export const HOSPITAL_NAME = 'Hôpital Saint-Éloi';
+export const TILE_HOST_URL = 'https://tiles.holdfast.test/';
+export const OFFLINE_NETWORK = { subscribeToConnectivity: () => () => {} };
 
 // More than the longest chain of `yieldThread` calls in a background task.
 const IDLE_TURN_COUNT = 20;
@@ -33,7 +35,7 @@ function createHostedContent() {
     tags: { amenity: 'hospital', name: HOSPITAL_NAME, phone: '410-555-0100' },
   };
   return {
-    'https://tiles.holdfast.test/': Buffer.from('89504e470d0a1a0a', 'hex'),
+    [TILE_HOST_URL]: Buffer.from('89504e470d0a1a0a', 'hex'),
     [DEV_CONFIG.overpassUrl]: JSON.stringify({ elements: [hospital] }),
     'https://api.weather.gov/': JSON.stringify(createNwsFeed({})),
   };

@@ -6,6 +6,7 @@ import {
   expectLoadingFinished,
   expectSosAndCardsWork,
   getStorageFailure,
+  OFFLINE_NETWORK,
   waitForIdle,
 } from './support';
 
@@ -30,7 +31,10 @@ async function runActionWithFault(scenario, app, injector, fault) {
 async function expectRecovery(scenario, installation, previousApp, outcome) {
   await previousApp.application.stopServices();
   installation.phone.setState({ freeBytes: 20e9 });
-  const app = await installation.launchApp();
+  // Offline, so that a new download cannot hide the loss of confirmed data.
+  const app = await installation.launchApp(
+    outcome === 'confirmed' ? { network: OFFLINE_NETWORK } : {},
+  );
 
   expect(getStorageFailure(app)).toBeNull();
   await scenario.expectRecovery(app, outcome, previousApp);
