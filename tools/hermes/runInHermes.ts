@@ -50,10 +50,16 @@ export function runInHermes<Result>(
     .then(outcome => print(JSON.stringify(outcome)));`;
   mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
   writeFileSync(scriptPath, `${compileEntry(entryPath)}\n${invocation}`);
-  const output = execFileSync(HERMES_PATH, ['-O', '-w', scriptPath], {
-    encoding: 'utf8',
-  });
-  const { value, error } = JSON.parse(output);
+  const output = execFileSync(
+    HERMES_PATH,
+    ['-O', '-w', '-Xmicrotask-queue', scriptPath],
+    {
+      encoding: 'utf8',
+    },
+  );
+  const lines = output.trimEnd().split('\n');
+  const { value, error } = JSON.parse(lines.pop() ?? '');
+  lines.forEach(line => console.log(line));
   if (error) {
     throw new Error(`${entryPath} failed in Hermes: ${error}`);
   }
