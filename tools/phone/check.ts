@@ -7,6 +7,7 @@ import {
 } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
+import { checkServices } from '../hermes/checkServices';
 import { checkAutolinking } from './checkAutolinking';
 import { checkBundles } from './checkBundles';
 import { checkCodegen } from './checkCodegen';
@@ -48,3 +49,4 @@ console.log(
 checkProjectFiles();
 checkLinking();
 checkBundles();
+checkServices();

@@ -1,6 +1,7 @@
 export const alerts = {
   title: 'Alerts',
   detailTitle: 'Alert',
+  missingHeadline: 'Official alert',
   refresh: 'Check for alerts now',
   lastUpdated: 'Last updated {{time}}',
   neverUpdated: 'Not updated for this area yet',

@@ -1,5 +1,6 @@
 import { partition, uniq } from 'es-toolkit/array';
 import { upperFirst } from 'es-toolkit/string';
+import { t } from '../../../i18n';
 import {
   compareSeverities,
   type Alert,
@@ -75,7 +76,7 @@ function createAlert(
   infoIndex: number,
   context: ParseContext,
 ): Alert {
-  const headline = info.headline || info.event;
+  const headline = info.headline || info.event || t('alerts.missingHeadline');
   const onset = info.onset ?? info.effective ?? message.sent;
   const areas =
     info.area.length > 0

@@ -1,5 +1,6 @@
 import { upperFirst } from 'es-toolkit/string';
 import { z } from 'zod';
+import { t } from '../../../i18n';
 import {
   createBatch,
   parseItems,
@@ -65,7 +66,8 @@ function parseFeature(feature: unknown, context: ParseContext): AlertBatch {
     // Omitting the row ends the alert. A cancellation of `id` would also end a newer warning for the zone.
     return createBatch({ clearAreaNames: [areaDesc] });
   }
-  const headline = upperFirst(getLocalizedText('alert_name'));
+  const headline =
+    upperFirst(getLocalizedText('alert_name')) || t('alerts.missingHeadline');
   const onset = row.validity_datetime ?? row.publication_datetime;
   return createBatch({
     alerts: [
