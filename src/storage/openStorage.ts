@@ -9,6 +9,7 @@ import { migrateDatabase } from './migrateDatabase';
 import { MIGRATIONS } from './migrations';
 import { OperationTracker } from './OperationTracker';
 import { trackFileWrites } from './trackFileWrites';
+import { hasWipeMarker } from './wipeMarker';
 
 export interface Storage {
   database: Database;
@@ -44,6 +45,9 @@ async function openDatabase(
  * Only then are files deleted and keys replaced.
  */
 export async function openStorage(device: Device): Promise<Storage> {
+  if (await hasWipeMarker(device.fileSystem)) {
+    await device.databaseDriver.deleteDatabase();
+  }
   if (!(await device.databaseDriver.hasDatabase())) {
     await eraseData(device);
     await generateKeys(device);

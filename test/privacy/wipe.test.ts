@@ -172,3 +172,13 @@ describe('during an SOS', () => {
     expect(sender.phone.getState().foregroundService).not.toBeNull();
   });
 });
+
+test('a wipe killed while it waits for the stick finishes at the next launch', async () => {
+  const { app, oldKeys } = await startAppWithData();
+  await new Promise(onKilled => {
+    app.core.stick.unpairStick = () => new Promise(() => onKilled());
+    app.application.wipeAllData();
+  });
+
+  expect(listRemainingData(await app.restartApp(), oldKeys)).toEqual([]);
+});

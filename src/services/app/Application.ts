@@ -5,6 +5,7 @@ import type { StorageFailure } from '../../models/storageFailure';
 import { isDiskFull } from '../../storage/isDiskFull';
 import { openStorage, type Storage } from '../../storage/openStorage';
 import { StorageError } from '../../storage/StorageError';
+import { writeWipeMarker } from '../../storage/wipeMarker';
 import { subscribeToValue } from '../../utils/subscribeToValue';
 import { deleteOverlayFiles } from '../maps/OverlayCache';
 import {
@@ -41,10 +42,14 @@ export class Application {
     return this.storageMutex.runExclusive(() => this.startServices());
   }
 
-  /** Deleting the database commits the wipe; opening storage then erases the rest. */
+  /** Erases the stick and deletes the database; opening storage then erases the rest. */
   wipeAllData(): Promise<{ isStickErased: boolean }> {
     return this.storageMutex.runExclusive(async () => {
-      // First, because stopping the services closes the stick's connection.
+      // A failed write must not stop the wipe; deleting the database also commits it.
+      await writeWipeMarker(this.device.fileSystem).catch(
+        this.device.diagnostics.logError,
+      );
+      // Early, because stopping the services closes the stick's connection.
       const isStickErased = await this.store
         .getState()
         .core.stick.unpairStick();
