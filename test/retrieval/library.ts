@@ -4,11 +4,11 @@ import { resolveQuestion } from '../../src/services/retrieval/resolveQuestion';
 import { SearchIndex } from '../../src/services/retrieval/SearchIndex';
 import { selectAnswer } from '../../src/services/retrieval/selectAnswer';
 
-/** The app's own guides, indexed without storage. */
-export async function loadLibrary() {
+/** The app's own guides, passed through `transformGuide` and indexed without storage. */
+export async function loadLibrary(transformGuide = guide => guide) {
   const { packFiles, englishWords } = readBundledContent();
-  const guides = Object.values(packFiles).flatMap(
-    json => JSON.parse(json).guides,
+  const guides = Object.values(packFiles).flatMap(json =>
+    JSON.parse(json).guides.map(transformGuide),
   );
   const allPackIds = guides.map(guide => guide.packId);
   const index = new SearchIndex(

@@ -119,6 +119,16 @@ describe('breathing and consciousness', () => {
     });
   });
 
+  test.each(['my dad is not breathing', 'someone is not breathing'])(
+    '"%s" finds a CPR guide whose id no triage rule names',
+    async question => {
+      const library = await loadLibrary(guide =>
+        guide.id === 'cpr-adult' ? { ...guide, id: 'resuscitation' } : guide,
+      );
+      expect(library.askQuestion(question).chunkId).toBe('resuscitation#steps');
+    },
+  );
+
   test('every triage target exists in the library', () => {
     const ids = guides.flatMap(({ id, sections }) => [
       id,

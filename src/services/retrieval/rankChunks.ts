@@ -114,7 +114,11 @@ function findCandidateGuides(index: SearchIndex, query: Query): GuideMatch[] {
   const triageMatches = matches.filter(({ guide }) =>
     triageGuideIds.includes(guide.id),
   );
-  return triageMatches.length > 0
+  // Packs from another publisher may use other guide ids than the triage rules.
+  const hasTriageGuide = triageMatches.some(
+    ({ guide }) => guide.ages?.includes(query.age?.group ?? 'adult') ?? true,
+  );
+  return hasTriageGuide
     ? triageMatches
     : matches
         .filter(({ cosine }) => cosine > 0)
