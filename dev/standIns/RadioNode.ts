@@ -38,6 +38,7 @@ interface Connection {
 export class RadioNode {
   private readonly services = new Map<string, LinkHandler>();
   private readonly connections = new Set<Connection>();
+  private readonly pollListeners = new Set<() => void>();
   private scan: ScanOptions | null = null;
 
   constructor(
@@ -67,6 +68,24 @@ export class RadioNode {
           connection.serviceUuid === serviceUuid,
       );
     };
+  }
+
+  /** Resolves once `deviceId` is in range, and rejects when `signal` aborts. */
+  waitForDevice(deviceId: string, signal: AbortSignal): Promise<void> {
+    return new Promise((resolve, reject) => {
+      const checkRange = () => {
+        if (this.listNeighbors().some(node => node.deviceId === deviceId)) {
+          this.pollListeners.delete(checkRange);
+          resolve();
+        }
+      };
+      signal.addEventListener('abort', () => {
+        this.pollListeners.delete(checkRange);
+        reject(new Error(`The connection to ${deviceId} was aborted`));
+      });
+      this.pollListeners.add(checkRange);
+      checkRange();
+    });
   }
 
   connectToDevice(deviceId: string, serviceUuid: string): CentralLink {
@@ -122,6 +141,7 @@ export class RadioNode {
     this.closeConnections(
       ({ central, peripheral }) => !central.isInRange(peripheral),
     );
+    this.pollListeners.forEach(listener => listener());
     for (const node of this.scan ? this.listNeighbors() : []) {
       const serviceUuids = [...node.services.keys()];
       if (this.scan?.serviceUuids.some(uuid => serviceUuids.includes(uuid))) {
@@ -144,6 +164,7 @@ export class RadioNode {
   /** Leaves the medium without calling this node's listeners, as when its process is killed. */
   detach(): void {
     this.connections.forEach(connection => connection.listeners.delete(this));
+    this.pollListeners.clear();
     this.powerOff();
     this.allNodes.delete(this);
   }

@@ -56,8 +56,11 @@ export function createRadio(
       queueMicrotask(() => options.onError(new Error('Bluetooth is off')));
       return () => {};
     },
-    async connectToDevice(deviceId, { serviceUuid }) {
+    async connectToDevice(deviceId, { serviceUuid }, signal) {
       assertPoweredOn();
+      if (signal) {
+        await node.waitForDevice(deviceId, signal);
+      }
       return copyValuesIntoRealm(node.connectToDevice(deviceId, serviceUuid));
     },
     async startPeripheral({ serviceUuid }, onLink) {

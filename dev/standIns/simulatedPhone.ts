@@ -75,6 +75,7 @@ export function createSimulatedPhone(
     languageTags: ['en-US'],
     permissions: {
       location: 'denied',
+      backgroundLocation: 'denied',
       bluetooth: 'denied',
       notifications: 'denied',
       microphone: 'denied',

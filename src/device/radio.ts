@@ -66,8 +66,15 @@ export interface Radio {
   requestEnable(): Promise<void>;
   /** Only one scan can run at a time. */
   startScan(options: ScanOptions): Unsubscribe;
-  /** Rejects on timeout, or when the device lacks the service. One link per `deviceId`. */
-  connectToDevice(deviceId: string, profile: GattProfile): Promise<CentralLink>;
+  /**
+   * Rejects on timeout, or when the device lacks the service. One link per `deviceId`.
+   * `signal` replaces the timeout: the system waits for the device, even while the app is suspended.
+   */
+  connectToDevice(
+    deviceId: string,
+    profile: GattProfile,
+    signal?: AbortSignal,
+  ): Promise<CentralLink>;
   /** Hosts and advertises one service. Call it again after Bluetooth has been off. */
   startPeripheral(
     profile: GattProfile,

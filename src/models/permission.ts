@@ -1,8 +1,14 @@
-export const PERMISSION_NAMES = [
+export const GENERAL_PERMISSION_NAMES = [
   'location',
   'bluetooth',
   'notifications',
   'microphone',
+] as const;
+
+/** Only a paired stick needs `backgroundLocation`, because its SOS can start on a locked phone. */
+export const PERMISSION_NAMES = [
+  ...GENERAL_PERMISSION_NAMES,
+  'backgroundLocation',
 ] as const;
 
 export type PermissionName = (typeof PERMISSION_NAMES)[number];

@@ -44,6 +44,19 @@ function getManager(): BleManager {
   return manager;
 }
 
+function connectWhenInRange(
+  deviceId: string,
+  signal: AbortSignal,
+): Promise<Device> {
+  // On iOS, this call rejects even when it cancels a pending connection.
+  const cancelConnection = () =>
+    Promise.allSettled([getManager().cancelDeviceConnection(deviceId)]);
+  signal.addEventListener('abort', cancelConnection);
+  return getManager()
+    .connectToDevice(deviceId, { requestMTU: REQUESTED_MTU, autoConnect: true })
+    .finally(() => signal.removeEventListener('abort', cancelConnection));
+}
+
 function createLink(device: Device, profile: GattProfile): CentralLink {
   const subscriptions: Subscription[] = [];
   let isOpen = true;
@@ -131,11 +144,13 @@ export const bleCentral: Pick<
       .catch(onError);
     return () => Promise.allSettled([getManager().stopDeviceScan()]);
   },
-  async connectToDevice(deviceId, profile) {
-    const device = await getManager().connectToDevice(deviceId, {
-      requestMTU: REQUESTED_MTU,
-      timeout: CONNECT_TIMEOUT_MS,
-    });
+  async connectToDevice(deviceId, profile, signal) {
+    const device = signal
+      ? await connectWhenInRange(deviceId, signal)
+      : await getManager().connectToDevice(deviceId, {
+          requestMTU: REQUESTED_MTU,
+          timeout: CONNECT_TIMEOUT_MS,
+        });
     try {
       // iOS negotiates the MTU after connecting, so only this result has the final value.
       const discoveredDevice =

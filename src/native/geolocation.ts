@@ -5,11 +5,11 @@ import { PermissionsAndroid, Platform } from 'react-native';
 import type { Geolocation } from '../device/geolocation';
 import type { Unsubscribe } from '../device/subscription';
 import type { LocationFix } from '../models/location';
+import { requestFixWithFallback } from './requestFixWithFallback';
 import { shareSubscription } from './shareSubscription';
 
 const MAX_CACHED_FIX_AGE_MS = 10_000;
 const WATCH_DISTANCE_METERS = 5;
-const NETWORK_PROVIDER_TIMEOUT_FRACTION = 0.125;
 
 NativeGeolocation.setRNConfiguration({
   skipPermissionRequests: true,
@@ -70,15 +70,20 @@ function watchPosition(listener: (fix: LocationFix) => void): Unsubscribe {
 }
 
 export const geolocation: Geolocation = {
-  async requestFix(timeoutMs) {
+  async requestFix(timeoutMs, onImprovedFix) {
     const isGpsAllowed = await canUseGps();
     if (Platform.OS !== 'android' || !isGpsAllowed) {
       return requestPosition(isGpsAllowed, timeoutMs);
     }
-    // On Android, high accuracy selects the GPS provider alone, which has no fix indoors.
-    const networkTimeoutMs = timeoutMs * NETWORK_PROVIDER_TIMEOUT_FRACTION;
-    const gpsFix = await requestPosition(true, timeoutMs - networkTimeoutMs);
-    return gpsFix ?? requestPosition(false, networkTimeoutMs);
+    // On Android, enableHighAccuracy selects exactly one of the two providers.
+    return requestFixWithFallback(
+      {
+        requestGpsFix: limitMs => requestPosition(true, limitMs),
+        requestNetworkFix: limitMs => requestPosition(false, limitMs),
+      },
+      timeoutMs,
+      onImprovedFix,
+    );
   },
   // The library derives a watch id from the watch count, so overlapping watches can share an id.
   subscribeToFixes: shareSubscription(watchPosition),

@@ -21,6 +21,8 @@ const SYSTEM_PERMISSIONS: Record<
 > = Platform.OS === 'android'
   ? {
       location: [ANDROID.ACCESS_FINE_LOCATION, ANDROID.ACCESS_COARSE_LOCATION],
+      // The foreground service's location type extends `location` to the background.
+      backgroundLocation: [],
       bluetooth:
         Platform.Version >= ANDROID_12_API_LEVEL
           ? [
@@ -33,6 +35,7 @@ const SYSTEM_PERMISSIONS: Record<
     }
   : {
       location: [IOS.LOCATION_WHEN_IN_USE],
+      backgroundLocation: [IOS.LOCATION_ALWAYS],
       bluetooth: [IOS.BLUETOOTH],
       microphone: [IOS.MICROPHONE, IOS.SPEECH_RECOGNITION],
     };

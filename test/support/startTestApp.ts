@@ -9,6 +9,7 @@ import { startServer } from './startServer';
 
 export const GRANTED_PERMISSIONS = {
   location: 'granted',
+  backgroundLocation: 'granted',
   bluetooth: 'granted',
   notifications: 'granted',
   microphone: 'granted',

@@ -9,6 +9,7 @@ import { Notice } from './Notice';
 
 export const PERMISSION_ICONS: Record<PermissionName, IconName> = {
   location: 'location-on',
+  backgroundLocation: 'location-on',
   bluetooth: 'bluetooth',
   notifications: 'notifications',
   microphone: 'mic',

@@ -7,6 +7,12 @@ export const permissions = {
     purpose: 'Nearby help, alerts and your SOS position',
     notice: 'Location is off, so Holdfast cannot tell where you are.',
   },
+  backgroundLocation: {
+    name: 'Location while locked',
+    purpose: 'Your position in an SOS from the stick',
+    notice:
+      'Set Location to Always, so that an SOS from the stick can say where you are while this phone is locked.',
+  },
   bluetooth: {
     name: 'Bluetooth',
     purpose: 'SOS between phones, and the stick',

@@ -13,7 +13,7 @@ import { UnitsPicker } from '../../components/settings/UnitsPicker';
 import { WipeRow } from '../../components/settings/WipeRow';
 import { StickRow } from '../../components/stick/StickRow';
 import { t } from '../../i18n';
-import { PERMISSION_NAMES } from '../../models/permission';
+import { GENERAL_PERMISSION_NAMES } from '../../models/permission';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useIsStorageOpen } from '../../stores/appStore';
 
@@ -45,7 +45,7 @@ export function SettingsScreen() {
         </ListGroup>
       )}
       <ListGroup title={t('settings.permissions')}>
-        {PERMISSION_NAMES.map(name => (
+        {GENERAL_PERMISSION_NAMES.map(name => (
           <PermissionRow key={name} name={name} />
         ))}
       </ListGroup>

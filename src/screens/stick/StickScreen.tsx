@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { Dialog } from '../../components/common/Dialog';
 import { ListGroup } from '../../components/common/ListGroup';
 import { ListRow } from '../../components/common/ListRow';
+import { PermissionNotice } from '../../components/common/PermissionNotice';
 import { Screen } from '../../components/common/Screen';
 import { CriticalInfoCard } from '../../components/stick/CriticalInfoCard';
 import { PairingView } from '../../components/stick/PairingView';
@@ -10,12 +11,14 @@ import { UnpairRow } from '../../components/stick/UnpairRow';
 import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
 import { useServices } from '../../stores/appStore';
+import { usePermissionStatus } from '../../stores/permissionStore';
 import { useStickState } from '../../stores/stickStore';
 import { showToast } from '../../stores/toastStore';
 
 export function StickScreen({ navigation }: ScreenProps<'Stick'>) {
   const services = useServices();
   const { stick } = useStickState();
+  const isLocationGranted = usePermissionStatus('location') === 'granted';
   const [hasEraseFailed, setHasEraseFailed] = useState(false);
 
   const unpairStick = async () => {
@@ -32,6 +35,9 @@ export function StickScreen({ navigation }: ScreenProps<'Stick'>) {
       {stick ? (
         <>
           <StickSummary stick={stick} />
+          <PermissionNotice
+            name={isLocationGranted ? 'backgroundLocation' : 'location'}
+          />
           <CriticalInfoCard stick={stick} />
           <ListGroup>
             <ListRow

@@ -80,6 +80,7 @@ export class BluetoothService {
   async connectToDevice(
     deviceId: string,
     profile: GattProfile,
+    signal?: AbortSignal,
   ): Promise<CentralLink> {
     if (!this.isOn || this.connectedDeviceIds.has(deviceId)) {
       throw new Error(
@@ -98,6 +99,7 @@ export class BluetoothService {
       const link = await this.dependencies.device.radio.connectToDevice(
         deviceId,
         profile,
+        signal,
       );
       return observeClose(link, releaseDevice);
     } catch (error) {

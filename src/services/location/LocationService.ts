@@ -57,7 +57,10 @@ export class LocationService {
     if (!permissions.isGranted('location')) {
       return null;
     }
-    const fix = await device.geolocation.requestFix(FIX_TIMEOUT_MS);
+    const fix = await device.geolocation.requestFix(
+      FIX_TIMEOUT_MS,
+      improvedFix => this.setFix(improvedFix),
+    );
     if (fix) {
       this.setFix(fix);
     }

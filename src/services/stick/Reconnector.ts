@@ -12,11 +12,14 @@ export class Reconnector {
   private delayMs = MIN_DELAY_MS;
   private attemptTime = -Infinity;
   private cancelTimer: CancelTimer | null = null;
+  private abortController: AbortController | null = null;
 
   constructor(
     private readonly dependencies: Dependencies<'device' | 'scope'>,
-    private readonly attemptConnection: () => Promise<void>,
-  ) {}
+    private readonly attemptConnection: (signal: AbortSignal) => Promise<void>,
+  ) {
+    dependencies.scope.addCleanup(() => this.stop());
+  }
 
   /** The first attempt uses no timer if it can, because a suspended iOS app runs none. */
   start(): void {
@@ -31,6 +34,7 @@ export class Reconnector {
   stop(): void {
     this.isRunning = false;
     this.cancelTimer?.();
+    this.abortController?.abort();
   }
 
   /** Skips the remaining delay, unless the last attempt was very recent. */
@@ -58,7 +62,10 @@ export class Reconnector {
     this.cancelTimer?.();
     this.isAttempting = true;
     this.attemptTime = device.clock.getMonotonicTime();
-    await this.attemptConnection().catch(error => scope.reportError(error));
+    this.abortController = new AbortController();
+    await this.attemptConnection(this.abortController.signal).catch(error =>
+      scope.reportError(error),
+    );
     this.isAttempting = false;
     if (this.isRunning) {
       this.scheduleAttempt();

@@ -143,9 +143,10 @@ export class StickChannel {
 export async function openChannel(
   { scope, bluetooth }: Dependencies<'scope' | 'bluetooth'>,
   deviceId: string,
+  signal?: AbortSignal,
 ): Promise<StickChannel> {
   const link = await bluetooth
-    .connectToDevice(deviceId, STICK_PROFILE)
+    .connectToDevice(deviceId, STICK_PROFILE, signal)
     .catch(error => {
       throw new StickError('unreachable', `Connection failed: ${error}`);
     });

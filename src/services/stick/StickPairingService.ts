@@ -27,7 +27,7 @@ export class StickPairingService {
 
   constructor(
     private readonly dependencies: Dependencies<
-      'device' | 'scope' | 'bluetooth' | 'stick'
+      'device' | 'scope' | 'permissions' | 'bluetooth' | 'stick'
     >,
   ) {}
 
@@ -68,6 +68,7 @@ export class StickPairingService {
         channel,
       );
       this.endAttempt(attempt, null);
+      this.requestBackgroundLocation();
     } catch (error) {
       channel?.close();
       this.endAttempt(
@@ -81,6 +82,17 @@ export class StickPairingService {
   cancelPairing(): void {
     this.attempt?.channel?.close();
     this.endAttempt(this.attempt, null);
+  }
+
+  /** Does not prompt a user who has skipped or refused location. */
+  private requestBackgroundLocation(): void {
+    const { scope, permissions } = this.dependencies;
+    if (
+      permissions.isGranted('location') &&
+      !permissions.isGranted('backgroundLocation')
+    ) {
+      scope.runTask(() => permissions.requestPermission('backgroundLocation'));
+    }
   }
 
   private endAttempt(

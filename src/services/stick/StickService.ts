@@ -20,6 +20,7 @@ import type { PacketOfKind } from './wire/protocol';
 
 const DOCUMENT_KEY = 'stick';
 const CLEAR_TIMEOUT_MS = 5000;
+const CONNECTING_STATUS_TIMEOUT_MS = 10_000;
 
 const documentSchema = z.object({ stick: stickSchema.nullable() });
 
@@ -51,7 +52,9 @@ export class StickService {
     >,
   ) {
     const { scope, bluetooth } = dependencies;
-    this.reconnector = new Reconnector(dependencies, () => this.connectStick());
+    this.reconnector = new Reconnector(dependencies, signal =>
+      this.connectStick({ signal }),
+    );
     this.scanner = new StickScanner(dependencies, deviceId => {
       const { stick, connection } = this.store.getState();
       if (deviceId === stick?.id && connection !== 'unrecognized') {
@@ -79,13 +82,22 @@ export class StickService {
       ),
     );
     this.updateReconnection();
+    // An attempt stays pending, instead of failing, while the stick is out of range.
+    scope.setTimer(() => {
+      if (
+        document?.stick &&
+        this.store.getState().connection === 'connecting'
+      ) {
+        this.store.setState({ connection: 'disconnected' });
+      }
+    }, CONNECTING_STATUS_TIMEOUT_MS);
   }
 
   /** Stores a newly paired `stick` and takes over its `channel`. */
   async addStick(stick: Stick, channel: StickChannel): Promise<void> {
     await this.writeStick(stick);
     this.store.setState({ stick, connection: 'connecting' });
-    await this.connectStick(channel);
+    await this.connectStick({ pairingChannel: channel });
   }
 
   /** Applies `name` at once. Rejects if it is invalid or cannot be saved. */
@@ -134,11 +146,17 @@ export class StickService {
     }
   }
 
-  private async connectStick(pairingChannel?: StickChannel): Promise<void> {
+  private async connectStick({
+    pairingChannel,
+    signal,
+  }: {
+    pairingChannel?: StickChannel;
+    signal?: AbortSignal;
+  }): Promise<void> {
     const { id, key } = this.store.getState().stick!;
     let channel = pairingChannel;
     try {
-      channel ??= await openChannel(this.dependencies, id);
+      channel ??= await openChannel(this.dependencies, id, signal);
       const firmware = await authenticateStick(
         this.dependencies.device,
         channel,
