@@ -117,6 +117,33 @@ test('a sender gets through to phones whose links are all in use', async () => {
   expect(getIncoming(receiver)).toHaveLength(1);
 });
 
+test('a sender with four links redials a phone whose link dropped mid-transfer', async () => {
+  const sender = await world.startApp(0);
+  for (let count = 0; count < 4; count += 1) {
+    await world.connectScriptedPeer(
+      10,
+      (packet, peer) =>
+        packet.kind === 'offer' && peer.sendPacket({ ...packet, kind: 'ack' }),
+    );
+  }
+  sender.core.sos.sendSos();
+  await world.advanceTime();
+  let linkCount = 0;
+  world
+    .attachNode(20)
+    .hostService(MESH_PROFILE.serviceUuid, (link, disconnect) => {
+      linkCount += 1;
+      const peer = createScriptedPeer(link, packet =>
+        packet.kind === 'hello'
+          ? peer.sendPacket({ ...packet, nodeId: 99 })
+          : disconnect(),
+      );
+    });
+  await world.advanceTime(MINUTE_MS);
+
+  expect(linkCount).toBeGreaterThan(1);
+});
+
 test('an expired SOS that is replayed as new raises no second alarm', async () => {
   const receiver = await world.startApp(0);
   const peer = await world.connectScriptedPeer(10);

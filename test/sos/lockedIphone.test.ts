@@ -35,3 +35,14 @@ test('the location watch ends with the SOS', async () => {
 
   expect(app.core.location.store.getState().fix).toMatchObject(getPosition(0));
 });
+
+test('with Keep sending, the location watch outlasts Bluetooth being off', async () => {
+  app.core.sos.setKeepSending(true);
+  app.phone.setState({ isBluetoothOn: false });
+  await world.advanceTime();
+  moveApp(app, 100);
+
+  expect(app.core.location.store.getState().fix).toMatchObject(
+    getPosition(100),
+  );
+});

@@ -3,6 +3,8 @@ import {
   getIncoming,
   getOutgoing,
   HOUR_MS,
+  MINUTE_MS,
+  moveApp,
 } from '../support/meshWorld';
 
 let world, sender, receiver;
@@ -78,6 +80,21 @@ test('a failed write does not stop a send', async () => {
   expect(getIncoming(receiver)).toHaveLength(1);
 });
 
+test('a cancel that a full disk refused is saved once there is space', async () => {
+  jest.spyOn(console, 'error').mockImplementation();
+  await sendSos();
+  moveApp(receiver, 1000);
+  const { freeBytes } = sender.phone.getState();
+  sender.phone.setState({ freeBytes: 0 });
+  sender.core.sos.cancelSos();
+  await world.advanceTime();
+  sender.phone.setState({ freeBytes, isForeground: false });
+  await world.advanceTime();
+  await restartSender();
+
+  expect(getOutgoing(sender).phase).toBe('cancelled');
+});
+
 test('a wipe stops the SOS and never declares the sender safe', async () => {
   await sendSos();
   await sender.application.wipeAllData();
@@ -127,5 +144,51 @@ describe('without storage', () => {
 
     expect(getIncoming(sender)).toEqual([]);
     expect(getOutgoing(sender).peerCount).toBe(1);
+  });
+
+  test('an SOS that a neighbor returned first still counts new receipts', async () => {
+    await sendSos();
+    await world.advanceTime(11 * MINUTE_MS);
+    await restartSender({ isKeystoreLocked: true });
+    await unlockStorage();
+    await world.startApp(80);
+    await world.advanceTime();
+
+    expect(getOutgoing(sender).peerCount).toBe(2);
+  });
+
+  test('cancelling a queued SOS also ends the stored one', async () => {
+    await sendSos();
+    await restartSender({ isKeystoreLocked: true, isBluetoothOn: false });
+    await sendSos();
+    sender.core.sos.cancelSos();
+    sender.phone.setState({ isBluetoothOn: true });
+    await unlockStorage();
+
+    expect(getIncoming(receiver)).toMatchObject([{ status: 'cancelled' }]);
+  });
+
+  test('the status follows a stored SOS that keeps sending after a newer one has stopped', async () => {
+    await sendSos();
+    sender.core.sos.setKeepSending(true);
+    await world.advanceTime();
+    await restartSender({ isKeystoreLocked: true });
+    await sendSos();
+    await unlockStorage();
+    await world.advanceTime(HOUR_MS + 11 * MINUTE_MS);
+
+    expect(getOutgoing(sender).phase).toBe('broadcasting');
+  });
+
+  test('a cancel received before storage opens ends the stored SOS', async () => {
+    await sendSos();
+    receiver.phone.setState({ isKeystoreLocked: true });
+    receiver = await receiver.restartApp();
+    sender.core.sos.cancelSos();
+    await world.advanceTime();
+    receiver.phone.setState({ isKeystoreLocked: false });
+    await receiver.application.openStorage();
+
+    expect(getIncoming(receiver)).toMatchObject([{ status: 'cancelled' }]);
   });
 });

@@ -1,4 +1,4 @@
-import { getOutgoing, MINUTE_MS, moveApp } from '../support/meshWorld';
+import { getOutgoing, HOUR_MS, MINUTE_MS, moveApp } from '../support/meshWorld';
 import {
   createPairedWorld,
   createUnpairedWorld,
@@ -34,6 +34,18 @@ describe('in range', () => {
 
     expect(getOutgoing(owner).phase).toBe('broadcasting');
     expectSentAt(owner, pressedAt);
+  });
+
+  test("a press keeps its real time when the phone's clock has changed since connecting", async () => {
+    const { world, owner, stick } = await createPairedWorld();
+    const clock = Object.create(world.clock);
+    const restartedOwner = await owner.restartApp({ clock });
+    await world.advanceTime();
+    clock.setTime(clock.getTime() + 2 * HOUR_MS);
+    const pressedAt = clock.getTime();
+    await stick.pressButton();
+
+    expectSentAt(restartedOwner, pressedAt);
   });
 
   test('a press works with both the stick and the phone locked', async () => {

@@ -12,11 +12,12 @@ const MAX_HISTORY_SIZE = 256;
 const REDIAL_DELAYS_MS = {
   failed: 1000,
   synced: 3000,
+  interrupted: 3000,
   refused: 10_000,
   offerOnly: 60_000,
 };
 
-type DialOutcome = keyof typeof REDIAL_DELAYS_MS;
+export type DialOutcome = keyof typeof REDIAL_DELAYS_MS;
 
 interface DeviceHistory {
   outcome: DialOutcome;

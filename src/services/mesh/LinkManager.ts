@@ -1,5 +1,5 @@
 import type { CentralLink, RadioLink } from '../../device/radio';
-import { DialPolicy, MAX_LINK_COUNT } from './DialPolicy';
+import { DialPolicy, MAX_LINK_COUNT, type DialOutcome } from './DialPolicy';
 import type { MeshContext } from './meshTypes';
 import type { MessageStore } from './MessageStore';
 import { PeerSession } from './PeerSession';
@@ -13,6 +13,16 @@ export interface LinkManagerOptions {
   connectToDevice(deviceId: string): Promise<CentralLink>;
   onPeerCountChange(peerCount: number): void;
   onPacket(): void;
+}
+
+function getOutcome(closedSession: PeerSession): DialOutcome {
+  if (!closedSession.peer) {
+    return 'refused';
+  }
+  if (!closedSession.peer.isRelay) {
+    return 'offerOnly';
+  }
+  return closedSession.isSynced() ? 'synced' : 'interrupted';
 }
 
 /** Opens, deduplicates and replaces the links to neighbors. */
@@ -150,16 +160,8 @@ export class LinkManager {
   }
 
   private handleClose(session: PeerSession): void {
-    const { link, peer } = session;
     this.sessions = this.sessions.filter(other => other !== session);
-    if (peer) {
-      this.dialPolicy.recordOutcome(
-        link.deviceId,
-        peer.isRelay ? 'synced' : 'offerOnly',
-      );
-    } else {
-      this.dialPolicy.recordOutcome(link.deviceId, 'refused');
-    }
+    this.dialPolicy.recordOutcome(session.link.deviceId, getOutcome(session));
     this.reportPeerCount();
   }
 

@@ -41,6 +41,19 @@ export class MeshNode {
     );
   }
 
+  /** Makes this node the origin again of an SOS that a neighbor returned before storage opened. */
+  reclaimMessage(tag: string, note: Uint8Array | null): void {
+    const message = this.messages.getMessage(tag);
+    if (message && !isOwnMessage(message)) {
+      this.messages.acceptRecord({ ...message, ttl: INITIAL_TTL }, null);
+      if (note) {
+        this.messages.acceptNote(message, note);
+      }
+      // Neighbors pass receipts only to a ttl that they have been told of.
+      this.repeatOffer(tag);
+    }
+  }
+
   /** Offers the message on every link again, whatever each neighbor answered before. */
   repeatOffer(tag: string): void {
     const message = this.messages.getMessage(tag);

@@ -70,7 +70,7 @@ export class MessageStore {
     };
   }
 
-  /** `envelope.record` must be verified, and newer than the revision held. */
+  /** `envelope.record` must be verified, and not older than the revision held. */
   acceptRecord(
     envelope: Envelope,
     sourceId: number | null,

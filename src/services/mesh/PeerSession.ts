@@ -68,6 +68,11 @@ export class PeerSession {
     this.channel.close();
   }
 
+  /** The peer has confirmed everything that this node has to offer it. */
+  isSynced(): boolean {
+    return this.messageSync?.isComplete() ?? false;
+  }
+
   /** Call when the store has changed. */
   syncMessages(): void {
     this.retryCount = 0;
@@ -161,7 +166,7 @@ export class PeerSession {
   }
 
   private scheduleRetry(): void {
-    if (this.messageSync?.isComplete() && this.receiptSync.isComplete()) {
+    if (this.isSynced() && this.receiptSync.isComplete()) {
       this.stopRetrying();
       return;
     }

@@ -1,6 +1,8 @@
 import { z } from 'zod';
 import type { Device } from '../../device';
 import { convertToBytes, convertToString } from '../../utils/bytes';
+import { convertToWallTime } from '../../utils/wallClock';
+import type { MeshNode } from './MeshNode';
 import type { MessageStore } from './MessageStore';
 import { decodeRecord } from './sosRecord';
 import { MAX_AGE_MS } from './wire/protocol';
@@ -24,13 +26,6 @@ const encodeOptional = (bytes: Uint8Array | null) =>
 const decodeOptional = (text: string | null) =>
   text === null ? null : convertToBytes(text, 'base64');
 
-export function convertToWallTime(
-  { clock }: Device,
-  monotonicTime: number,
-): number {
-  return Math.round(clock.getTime() - clock.getMonotonicTime() + monotonicTime);
-}
-
 export function serializeMessages(
   device: Device,
   store: MessageStore,
@@ -41,13 +36,13 @@ export function serializeMessages(
     receiptKey: encodeOptional(message.receiptKey),
     ttl: message.ttl,
     sourceId: message.sourceId,
-    signedAt: convertToWallTime(device, message.signedTime),
+    signedAt: convertToWallTime(device.clock, message.signedTime),
   }));
 }
 
 export function restoreMessages(
   { clock, cryptography }: Device,
-  store: MessageStore,
+  node: MeshNode,
   storedMessages: StoredMessages,
 ): void {
   for (const stored of storedMessages) {
@@ -55,8 +50,11 @@ export function restoreMessages(
     const record =
       ageMs < MAX_AGE_MS &&
       decodeRecord(cryptography, convertToBytes(stored.record, 'base64'));
-    if (record && record.revision > store.getSummary(record.tag).revision) {
-      store.acceptRecord(
+    if (
+      record &&
+      record.revision > node.messages.getSummary(record.tag).revision
+    ) {
+      node.messages.acceptRecord(
         {
           record,
           note: decodeOptional(stored.note),
@@ -66,6 +64,8 @@ export function restoreMessages(
         stored.sourceId,
         decodeOptional(stored.receiptKey),
       );
+    } else if (record && stored.sourceId === null) {
+      node.reclaimMessage(record.tag, decodeOptional(stored.note));
     }
   }
 }

@@ -13,6 +13,7 @@ import {
   BROADCAST_DURATION_MS,
   createRecordDraft,
   isSignificantFix,
+  needsFreshFix,
   REPEAT_INTERVAL_MS,
   selectUsableFix,
   type BroadcastState,
@@ -81,6 +82,7 @@ export class Broadcast {
       }
       this.requestFix();
     }
+    this.handleFixChange();
   }
 
   /** Starts a new 10 minutes with a new revision. */
@@ -122,7 +124,7 @@ export class Broadcast {
     ) {
       if (bluetooth.isOn) {
         this.publishRevision();
-      } else if (this.state.revision === 0) {
+      } else if (this.state.remainingBroadcastMs > 0) {
         this.updateState({ fix });
       }
     }
@@ -220,6 +222,7 @@ export class Broadcast {
   }
 
   private repeatBroadcast(elapsedMs: number): void {
+    const { device, mesh } = this.dependencies;
     const remainingBroadcastMs = Math.max(
       0,
       this.state.remainingBroadcastMs - elapsedMs,
@@ -230,9 +233,9 @@ export class Broadcast {
     }
     this.updateState({ remainingBroadcastMs });
     if (remainingBroadcastMs > 0) {
-      this.dependencies.mesh.node.repeatOffer(this.identity.tag);
+      mesh.node.repeatOffer(this.identity.tag);
       this.scheduleRepeat();
-      if (!this.state.fix) {
+      if (needsFreshFix(this.state, device.clock.getTime())) {
         this.requestFix();
       }
     }

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
 import type { CancelTimer } from '../../device/clock';
 import {
   incomingSosSchema,
@@ -8,16 +9,18 @@ import {
 } from '../../models/sos';
 import type { Storage } from '../../storage/openStorage';
 import { PersistedDocument } from '../../storage/PersistedDocument';
+import { getWallClockOffset, getWallClockShift } from '../../utils/wallClock';
 import type { Dependencies } from '../app/services';
 import type { Envelope, MeshEvent } from '../mesh/meshTypes';
 import { isOwnMessage, MAX_MESSAGE_COUNT } from '../mesh/MessageStore';
 import { MAX_AGE_MS } from '../mesh/wire/protocol';
-import { describeIncoming } from './describeIncoming';
+import { describeIncoming, shiftTimes } from './describeIncoming';
 import { SosAlarm } from './SosAlarm';
 
 export const MAX_UNVERIFIED_COUNT = 5;
 const MAX_LIST_LENGTH = MAX_MESSAGE_COUNT + MAX_UNVERIFIED_COUNT;
 const RETENTION_MS = 24 * 3600_000;
+const CLOCK_CHECK_INTERVAL_MS = 60_000;
 
 export interface IncomingSosState {
   /** Active before ended, verified before unverified, and then newest first. */
@@ -43,12 +46,15 @@ export class IncomingSosService {
   private readonly document: PersistedDocument<IncomingSos[]>;
   private readonly alarm: SosAlarm;
   private cancelExpiry: CancelTimer | null = null;
+  /** The wall clock's offset to which the times in `store` refer. */
+  private clockOffset: number;
 
   constructor(
     private readonly dependencies: Dependencies<
       'device' | 'scope' | 'system' | 'settings' | 'location' | 'mesh' | 'sos'
     >,
   ) {
+    this.clockOffset = getWallClockOffset(dependencies.device.clock);
     this.alarm = new SosAlarm(dependencies, () => this.messages);
     this.document = new PersistedDocument({
       key: 'incomingSos',
@@ -59,28 +65,24 @@ export class IncomingSosService {
     dependencies.mesh.addListener(event => this.handleMeshEvent(event));
   }
 
+  /** Setting the wall clock changes no message's age. */
   private get messages(): IncomingSos[] {
-    return this.store.getState().messages;
+    const { messages } = this.store.getState();
+    const { clock } = this.dependencies.device;
+    const shiftMs = getWallClockShift(clock, this.clockOffset);
+    return shiftMs === 0
+      ? messages
+      : messages.map(sos => shiftTimes(sos, shiftMs));
   }
 
   /** Call after `SosService.attachStorage`, which reveals the messages that are the user's own. */
   async attachStorage(storage: Storage): Promise<void> {
-    await this.document.attachStorage(storage, storedMessages => {
-      const newerMessages = storedMessages.filter(
-        stored =>
-          stored.isVerified &&
-          stored.revision > (this.findVerified(stored.id)?.revision ?? 0),
-      );
-      const otherMessages = this.messages.filter(
-        sos => !newerMessages.some(stored => isSameSos(stored, sos)),
-      );
-      this.store.setState({ messages: [...otherMessages, ...newerMessages] });
-    });
-    if (this.messages.length > 0) {
-      this.setMessages(
-        this.messages.filter(({ id }) => !this.dependencies.sos.isOwnSos(id)),
-      );
-    }
+    await this.document.attachStorage(storage, storedMessages =>
+      this.restoreMessages(storedMessages),
+    );
+    this.setMessages(
+      this.messages.filter(({ id }) => !this.dependencies.sos.isOwnSos(id)),
+    );
   }
 
   /** Removes it from the banner; it stays in the list and is still relayed. */
@@ -90,6 +92,25 @@ export class IncomingSosService {
 
   silenceAlarm(): void {
     this.alarm.cancelNotification();
+  }
+
+  private restoreMessages(storedMessages: IncomingSos[]): void {
+    const newerMessages = storedMessages.filter(
+      stored =>
+        stored.isVerified &&
+        stored.revision > (this.findVerified(stored.id)?.revision ?? 0),
+    );
+    const otherMessages = this.messages.filter(
+      sos => !newerMessages.some(stored => isSameSos(stored, sos)),
+    );
+    this.setMessages([...otherMessages, ...newerMessages]);
+    // Erases the stored messages that are past retention.
+    this.document.saveValue();
+    // A cancel that arrived before storage opened was skipped as that of an unknown SOS.
+    this.dependencies.mesh.node.messages
+      .listMessages()
+      .filter(({ record }) => record.type === 'safe')
+      .forEach(cancel => this.addVerified(cancel));
   }
 
   private findVerified(id: string): IncomingSos | undefined {
@@ -182,9 +203,12 @@ export class IncomingSosService {
       )
       .sort(compareMessages)
       .slice(0, MAX_LIST_LENGTH);
-    this.store.setState({ messages });
-    this.document.saveValue();
-    this.alarm.cancelIfEnded();
+    this.clockOffset = getWallClockOffset(device.clock);
+    if (!shallow(messages, this.store.getState().messages)) {
+      this.store.setState({ messages });
+      this.document.saveValue();
+    }
+    this.alarm.removeEndedMessages();
     this.cancelExpiry?.();
     if (messages.length > 0) {
       const deadlines = messages.map(
@@ -192,7 +216,7 @@ export class IncomingSosService {
       );
       this.cancelExpiry = scope.setTimer(
         () => this.setMessages(this.messages),
-        Math.min(...deadlines, now + MAX_AGE_MS) - now,
+        Math.min(...deadlines, now + CLOCK_CHECK_INTERVAL_MS) - now,
       );
     }
   }

@@ -1,3 +1,5 @@
+import { Mutex } from 'async-mutex';
+import { intersection, union } from 'es-toolkit';
 import { t } from '../../i18n';
 import { formatSosSummary } from '../../i18n/formatSos';
 import type { Destination } from '../../models/destination';
@@ -17,8 +19,13 @@ const MAX_INTERRUPTING_COUNT = 3;
 /** Announces new SOS messages through one notification, grouping those that arrive close together. */
 export class SosAlarm {
   private readonly pendingIds = new Set<string>();
+  // Otherwise a cancel could overtake the display of its notification.
+  private readonly notificationMutex = new Mutex();
+  /** The messages that nobody has silenced. The notification describes the first. */
+  private announcedIds: string[] = [];
   private isThrottled = false;
-  private isShowing = false;
+  /** True at first, because a notification outlives a killed app. */
+  private mayBeShowing = true;
 
   constructor(
     private readonly dependencies: Dependencies<
@@ -36,21 +43,33 @@ export class SosAlarm {
     }
   }
 
-  cancelIfEnded(): void {
-    if (this.listActiveMessages().length === 0) {
+  /** Stops the alarm of an SOS that has ended, or hands it to one that nobody has silenced. */
+  removeEndedMessages(): void {
+    const activeIds = this.listActiveMessages().map(({ id }) => id);
+    const [describedId] = this.announcedIds;
+    this.announcedIds = intersection(this.announcedIds, activeIds);
+    const [remainingId] = this.announcedIds;
+    if (activeIds.length === 0 || (describedId && !remainingId)) {
       this.cancelNotification();
+    } else if (remainingId && remainingId !== describedId) {
+      this.raiseAlarm(remainingId);
     }
   }
 
   cancelNotification(): void {
-    const { device, scope } = this.dependencies;
-    if (this.isShowing) {
-      this.isShowing = false;
-      // Not `scope.runTask`, which does nothing while the scope is closing.
-      device.notifications
-        .cancelNotification(NOTIFICATION_ID)
-        .catch(error => scope.reportError(error));
+    const { notifications } = this.dependencies.device;
+    this.announcedIds = [];
+    if (this.mayBeShowing) {
+      this.mayBeShowing = false;
+      this.queueUpdate(() => notifications.cancelNotification(NOTIFICATION_ID));
     }
+  }
+
+  /** Not `scope.runTask`, which does nothing while the scope is closing. */
+  private queueUpdate(update: () => Promise<void>): void {
+    this.notificationMutex
+      .runExclusive(update)
+      .catch(error => this.dependencies.scope.reportError(error));
   }
 
   private listActiveMessages(): IncomingSos[] {
@@ -61,7 +80,12 @@ export class SosAlarm {
 
   private announcePending(): void {
     const messages = this.listActiveMessages();
-    const newMessage = messages.find(({ id }) => this.pendingIds.has(id));
+    const newMessages = messages.filter(({ id }) => this.pendingIds.has(id));
+    const [newMessage] = newMessages;
+    this.announcedIds = union(
+      newMessages.map(({ id }) => id),
+      this.announcedIds,
+    );
     this.pendingIds.clear();
     this.isThrottled = newMessage !== undefined;
     if (newMessage) {
@@ -74,15 +98,14 @@ export class SosAlarm {
   }
 
   private announceMessage(message: IncomingSos, activeCount: number): void {
-    const { device, scope, system, settings, location, sos } =
-      this.dependencies;
+    const { device, system, settings, location, sos } = this.dependencies;
     const destination: Destination =
       activeCount > 1
         ? { kind: 'nearbySos' }
         : { kind: 'incomingSos', id: message.id };
-    this.isShowing = true;
+    this.mayBeShowing = true;
     device.system.triggerHaptic('heavy');
-    scope.runTask(() =>
+    this.queueUpdate(() =>
       device.notifications.showNotification({
         id: NOTIFICATION_ID,
         channel: 'sos',

@@ -1,10 +1,9 @@
+import { intersection } from 'es-toolkit';
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
-import type { CancelTimer } from '../../device/clock';
 import {
   DEFAULT_SOS_DETAILS,
   getNoteLength,
-  HOLD_SECONDS,
   MAX_NOTE_LENGTH,
   normalizeNote,
   sosDetailsSchema,
@@ -21,12 +20,12 @@ import { NONCE_LENGTH } from '../mesh/sosRecord';
 import { CANCEL_REVISION } from '../mesh/wire/protocol';
 import { Broadcast } from './Broadcast';
 import {
-  BROADCAST_DURATION_MS,
   broadcastStateSchema,
-  selectUsableFix,
+  INITIAL_PROGRESS,
   type BroadcastState,
 } from './broadcastState';
 import { describeBroadcast } from './describeBroadcast';
+import { HoldCountdown } from './HoldCountdown';
 
 const storedSosSchema = z.object({
   details: sosDetailsSchema,
@@ -51,18 +50,24 @@ export class SosService {
     holdSecondsLeft: null,
   }));
   private readonly document: PersistedDocument<StoredSos>;
+  private readonly hold: HoldCountdown;
   /** Oldest first. Two are active only when one began before storage revealed the other. */
   private broadcasts: Broadcast[] = [];
   private signingKey: Uint8Array | null = null;
   private hasSaveFailed = false;
-  private cancelHoldTimer: CancelTimer | null = null;
+  /** The user's last request was a cancel, which also applies to an SOS that storage reveals. */
+  private isUserSafe = false;
 
   constructor(
     private readonly dependencies: Dependencies<
       'device' | 'scope' | 'system' | 'location' | 'bluetooth' | 'mesh'
     >,
   ) {
-    const { scope, location, bluetooth, mesh } = dependencies;
+    const { scope, system, location, bluetooth, mesh } = dependencies;
+    this.hold = new HoldCountdown(dependencies, {
+      onChange: holdSecondsLeft => this.store.setState({ holdSecondsLeft }),
+      onComplete: () => this.sendSos(),
+    });
     this.document = new PersistedDocument({
       key: 'outgoingSos',
       schema: storedSosSchema,
@@ -94,6 +99,13 @@ export class SosService {
         () => this.broadcasts.forEach(broadcast => broadcast.handleFixChange()),
       ),
     );
+    scope.addCleanup(
+      subscribeToValue(
+        system.store,
+        state => state.isForeground,
+        () => this.handleForegroundChange(),
+      ),
+    );
   }
 
   async attachStorage(storage: Storage): Promise<void> {
@@ -110,13 +122,11 @@ export class SosService {
 
   /** Sends after HOLD_SECONDS, unless `endHold` comes first. */
   beginHold(): void {
-    this.endHold();
-    this.countDownHold(HOLD_SECONDS);
+    this.hold.startCountdown();
   }
 
   endHold(): void {
-    this.cancelHoldTimer?.();
-    this.store.setState({ holdSecondsLeft: null });
+    this.hold.stopCountdown();
   }
 
   /** Starts an SOS, or renews the current one. `pressedAt` can be earlier for a stick's press. */
@@ -124,9 +134,14 @@ export class SosService {
     const { device, scope, system, bluetooth } = this.dependencies;
     const broadcast =
       this.listActiveBroadcasts().at(-1) ?? this.addBroadcast(pressedAt);
+    this.isUserSafe = false;
     broadcast.renewBroadcast({
       ...this.store.getState().details,
-      sentAt: broadcast.hasStopped() ? pressedAt : broadcast.state.sentAt,
+      ...(broadcast.hasStopped() && {
+        sentAt: pressedAt,
+        fix: null,
+        receipts: {},
+      }),
     });
     device.system.triggerHaptic('heavy');
     system.setPendingDestination({ kind: 'sosStatus' });
@@ -149,6 +164,10 @@ export class SosService {
   }
 
   setKeepSending(shouldKeepSending: boolean): void {
+    const { outgoing } = this.store.getState();
+    if (shouldKeepSending && outgoing?.phase === 'expired') {
+      this.sendSos();
+    }
     this.listActiveBroadcasts().forEach(broadcast =>
       broadcast.setKeepSending(shouldKeepSending),
     );
@@ -156,27 +175,26 @@ export class SosService {
 
   /** Sends "I'm safe". An SOS that never left the phone is discarded instead. */
   cancelSos(): void {
-    this.broadcasts = this.broadcasts.filter(({ state }) => state.revision > 0);
+    this.isUserSafe = true;
     this.store.setState({ details: DEFAULT_SOS_DETAILS });
+    this.cancelBroadcasts();
+  }
+
+  private cancelBroadcasts(): void {
+    this.broadcasts = this.broadcasts.filter(({ state }) => state.revision > 0);
     this.listActiveBroadcasts().forEach(broadcast =>
       broadcast.cancelBroadcast(),
     );
     this.handleChange();
   }
 
-  private countDownHold(holdSecondsLeft: number): void {
-    const { device, scope } = this.dependencies;
-    if (holdSecondsLeft === 0) {
-      this.sendSos();
-      this.endHold();
-      return;
+  private handleForegroundChange(): void {
+    // An app that has left the screen may never see the release.
+    this.endHold();
+    // The user may have freed space, and an unsaved cancel would resume its SOS after a restart.
+    if (this.hasSaveFailed) {
+      this.document.saveValue();
     }
-    this.store.setState({ holdSecondsLeft });
-    device.system.triggerHaptic('light');
-    this.cancelHoldTimer = scope.setTimer(
-      () => this.countDownHold(holdSecondsLeft - 1),
-      1000,
-    );
   }
 
   private listActiveBroadcasts(): Broadcast[] {
@@ -184,28 +202,14 @@ export class SosService {
   }
 
   private addBroadcast(sentAt: number): Broadcast {
-    const { device, location } = this.dependencies;
-    const privateKey =
-      this.signingKey ?? device.cryptography.getRandomBytes(32);
+    const { cryptography } = this.dependencies.device;
+    const privateKey = this.signingKey ?? cryptography.getRandomBytes(32);
     const state: BroadcastState = {
+      ...INITIAL_PROGRESS,
       ...this.store.getState().details,
-      nonce: convertToString(
-        device.cryptography.getRandomBytes(NONCE_LENGTH),
-        'hex',
-      ),
+      nonce: convertToString(cryptography.getRandomBytes(NONCE_LENGTH), 'hex'),
       temporaryKey: this.signingKey ? null : convertToString(privateKey, 'hex'),
       sentAt,
-      revision: 0,
-      signedAt: 0,
-      fix: selectUsableFix(
-        [location.store.getState().fix],
-        device.clock.getTime(),
-      ),
-      remainingBroadcastMs: BROADCAST_DURATION_MS,
-      shouldKeepSending: false,
-      isCancelled: false,
-      isCancelAcknowledged: false,
-      receipts: {},
     };
     const broadcast = new Broadcast(this.dependencies, state, privateKey, () =>
       this.handleChange(),
@@ -238,12 +242,19 @@ export class SosService {
           broadcast.state.revision !== CANCEL_REVISION ||
           !broadcast.isRevisionExpired(),
       );
-    const isUserSafe =
-      this.broadcasts.length > 0 && this.listActiveBroadcasts().length === 0;
     this.broadcasts = [...restoredBroadcasts, ...this.broadcasts];
-    restoredBroadcasts.forEach(broadcast =>
-      isUserSafe ? broadcast.cancelBroadcast() : broadcast.resumeAfterRestart(),
+    if (this.isUserSafe) {
+      this.cancelBroadcasts();
+    }
+    intersection(restoredBroadcasts, this.broadcasts).forEach(broadcast =>
+      broadcast.resumeAfterRestart(),
     );
+    // The status shows only the newest SOS, so its switch must hold for all of them.
+    if (
+      this.listActiveBroadcasts().some(({ state }) => state.shouldKeepSending)
+    ) {
+      this.listActiveBroadcasts().at(-1)!.setKeepSending(true);
+    }
   }
 
   private handleMeshEvent(event: MeshEvent): void {

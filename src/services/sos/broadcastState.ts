@@ -39,6 +39,18 @@ export const broadcastStateSchema = sosDetailsSchema.extend({
 
 export type BroadcastState = z.infer<typeof broadcastStateSchema>;
 
+/** Of an SOS that has not left the phone. */
+export const INITIAL_PROGRESS = {
+  revision: 0,
+  signedAt: 0,
+  fix: null,
+  remainingBroadcastMs: BROADCAST_DURATION_MS,
+  shouldKeepSending: false,
+  isCancelled: false,
+  isCancelAcknowledged: false,
+  receipts: {},
+} satisfies Partial<BroadcastState>;
+
 /** The first candidate that is recent enough to send. */
 export function selectUsableFix(
   candidates: (LocationFix | null)[],
@@ -51,6 +63,10 @@ export function selectUsableFix(
   );
 }
 
+export function needsFreshFix({ fix }: BroadcastState, now: number): boolean {
+  return !fix || Math.abs(now - fix.measuredAt) >= SIGNIFICANT_FIX_AGE_MS;
+}
+
 export function isSignificantFix(
   fix: LocationFix,
   sentFix: LocationFix | null,
@@ -59,7 +75,7 @@ export function isSignificantFix(
     !sentFix ||
     getDistanceMeters(sentFix, fix) >=
       Math.max(SIGNIFICANT_DISTANCE_METERS, fix.accuracyMeters) ||
-    fix.measuredAt - sentFix.measuredAt >= SIGNIFICANT_FIX_AGE_MS ||
+    Math.abs(fix.measuredAt - sentFix.measuredAt) >= SIGNIFICANT_FIX_AGE_MS ||
     fix.accuracyMeters < sentFix.accuracyMeters / 2
   );
 }

@@ -5,8 +5,8 @@ import {
   type IncomingSos,
 } from '../../models/sos';
 import { convertToString } from '../../utils/bytes';
+import { convertToWallTime } from '../../utils/wallClock';
 import type { Envelope } from '../mesh/meshTypes';
-import { convertToWallTime } from '../mesh/storedMessages';
 import { INITIAL_TTL } from '../mesh/wire/protocol';
 
 const MAX_CLOCK_DIFFERENCE_MS = 10 * 60_000;
@@ -17,7 +17,10 @@ function decodeNote(note: Uint8Array): string {
     .join('');
 }
 
-/** `previous` is the verified revision shown so far. Its position outlasts a revision without one. */
+/**
+ * `previous` is the verified revision shown so far. Until it expires, its position outlasts a
+ * revision without one.
+ */
 export function describeIncoming(
   device: Device,
   { record, note, ttl, signedTime }: Envelope,
@@ -25,10 +28,11 @@ export function describeIncoming(
 ): IncomingSos {
   const { location } = record;
   const isCancel = record.type === 'safe';
-  const updatedAt = convertToWallTime(device, signedTime);
+  const updatedAt = convertToWallTime(device.clock, signedTime);
+  const unexpiredPrevious = previous?.isExpired ? undefined : previous;
   const position = location
     ? { ...location, locAt: updatedAt - location.ageSeconds * 1000 }
-    : previous;
+    : unexpiredPrevious;
   return {
     id: record.id,
     senderId: record.senderId,
@@ -53,7 +57,15 @@ export function describeIncoming(
       Math.abs(record.signedAtSeconds * 1000 - updatedAt) >
       MAX_CLOCK_DIFFERENCE_MS,
     isExpired: false,
-    isDismissed:
-      previous !== undefined && previous.isDismissed && !previous.isExpired,
+    isDismissed: unexpiredPrevious?.isDismissed ?? false,
+  };
+}
+
+export function shiftTimes(sos: IncomingSos, shiftMs: number): IncomingSos {
+  return {
+    ...sos,
+    sentAt: sos.sentAt + shiftMs,
+    updatedAt: sos.updatedAt + shiftMs,
+    locAt: sos.locAt === null ? null : sos.locAt + shiftMs,
   };
 }

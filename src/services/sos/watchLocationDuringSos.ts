@@ -19,9 +19,12 @@ export function watchLocationDuringSos({
   }
   let stopWatch: Unsubscribe | null = null;
   const updateWatch = () => {
-    const isBroadcasting =
-      sos.store.getState().outgoing?.phase === 'broadcasting';
-    if (isBroadcasting && permissions.isGranted('location')) {
+    const { outgoing } = sos.store.getState();
+    // Bluetooth can return while the phone is locked, when a new watch could not begin.
+    const needsWatch =
+      outgoing?.phase === 'broadcasting' ||
+      (outgoing?.phase === 'queued' && outgoing.shouldKeepSending);
+    if (needsWatch && permissions.isGranted('location')) {
       stopWatch ??= location.watchLocationInBackground();
     } else {
       stopWatch?.();

@@ -8,6 +8,7 @@ import {
 } from '../../models/stick';
 import type { Storage } from '../../storage/openStorage';
 import { readDocument, writeDocument } from '../../storage/queries/documents';
+import { getWallClockOffset } from '../../utils/wallClock';
 import type { Dependencies } from '../app/services';
 import { openVoiceQuestion, sendSosForPress } from './buttonActions';
 import { authenticateStick } from './handshake';
@@ -33,6 +34,8 @@ interface Session {
   channel: StickChannel;
   sync: StickSync;
   askCount: number;
+  /** The wall clock's offset when authentication set the stick's clock. */
+  clockOffset: number;
 }
 
 /** Keeps the paired stick connected, and acts on its buttons. */
@@ -188,7 +191,8 @@ export class StickService {
     const sync = new StickSync(this.dependencies, channel, lastPressId, () =>
       this.recordChanges({ isProfileOutdated: false }),
     );
-    const session = { channel, sync, askCount: 0 };
+    const clockOffset = getWallClockOffset(this.dependencies.device.clock);
+    const session = { channel, sync, askCount: 0, clockOffset };
     this.session = session;
     this.store.setState({ connection: 'connected' });
     channel.onStatus = status =>
@@ -214,7 +218,7 @@ export class StickService {
       openVoiceQuestion(this.dependencies);
     }
     if (pressId !== 0 && pressId !== this.store.getState().stick?.lastPressId) {
-      sendSosForPress(this.dependencies, pressedAtSeconds);
+      sendSosForPress(this.dependencies, pressedAtSeconds, session.clockOffset);
       // The stick keeps the press until the write has settled, in case the app is killed first.
       await this.recordChanges({ lastPressId: pressId });
       this.session?.sync.acknowledgePress(pressId);

@@ -1,4 +1,5 @@
 import { t } from '../../i18n';
+import { getWallClockShift } from '../../utils/wallClock';
 import type { Dependencies } from '../app/services';
 
 // Earlier times come from a stick whose clock restarted at 1970 and was never set.
@@ -7,9 +8,11 @@ const MIN_PLAUSIBLE_TIME = Date.UTC(2020, 0);
 export function sendSosForPress(
   { device, sos }: Dependencies<'device' | 'sos'>,
   pressedAtSeconds: number,
+  stickClockOffset: number,
 ): void {
   const now = device.clock.getTime();
-  const pressedAt = pressedAtSeconds * 1000;
+  const pressedAt =
+    pressedAtSeconds * 1000 + getWallClockShift(device.clock, stickClockOffset);
   sos.sendSos(pressedAt < MIN_PLAUSIBLE_TIME ? now : Math.min(pressedAt, now));
 }
 
