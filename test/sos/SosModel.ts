@@ -102,9 +102,13 @@ export const EVENTS = {
   restartApp: user => restartApp(user, false),
   restartWithoutStorage: user => restartApp(user, true),
   openStorage,
-  async wipeData(user) {
+  async wipeData(user, model) {
     await openStorage(user);
-    await user.app.application.wipeAllData();
+    // The clock must run, because a wipe waits for the stick's response.
+    await Promise.all([
+      user.app.application.wipeAllData(),
+      model.advanceTime(5000),
+    ]);
     user.requestTime = null;
     await restartApp(user, false);
   },
@@ -242,6 +246,9 @@ export class SosModel {
       expect(app.phone.getState().notifications).toEqual([]);
     }
     const { links, messages } = app.core.mesh.node;
+    for (const { record } of messages.listMessages()) {
+      expect(record.location?.ageSeconds ?? 0).toBeLessThanOrEqual(15 * 60);
+    }
     expect(links.sessions.length).toBeLessThan(2 * PHONE_COUNT);
     expect(messages.listMessages().length).toBeLessThanOrEqual(
       this.requestedIds.size,

@@ -105,6 +105,19 @@ describe('the position', () => {
     expect(getIncoming(receiver)[0].lon).toBeCloseTo(getPosition(80).lon, 6);
   });
 
+  test('is not replaced by a coarse fix that agrees with it', async () => {
+    await startSender();
+    await sendSos();
+    sender.device.geolocation.requestFix = async () => ({
+      ...getPosition(600),
+      accuracyMeters: 2000,
+      measuredAt: world.clock.getTime(),
+    });
+    await world.advanceTime(6 * MINUTE_MS);
+
+    expect(getIncoming(receiver)).toMatchObject([{ accuracyMeters: 8 }]);
+  });
+
   test('is sent when it was first found after the repeats, with Bluetooth off', async () => {
     await startSender({ hasGpsSignal: false, isForeground: false });
     await sendSos();

@@ -15,7 +15,7 @@ import {
   isSignificantFix,
   needsFreshFix,
   REPEAT_INTERVAL_MS,
-  selectUsableFix,
+  selectFixToSend,
   type BroadcastState,
 } from './broadcastState';
 
@@ -107,11 +107,7 @@ export class Broadcast {
   }
 
   handleFixChange(): void {
-    const { device, location, bluetooth } = this.dependencies;
-    const fix = selectUsableFix(
-      [location.store.getState().fix],
-      device.clock.getTime(),
-    );
+    const fix = this.selectFix();
     // After the repeats end, only a first position is worth another revision.
     const acceptsFix =
       this.state.remainingBroadcastMs > 0 ||
@@ -122,7 +118,7 @@ export class Broadcast {
       !this.state.isCancelled &&
       isSignificantFix(fix, this.state.fix)
     ) {
-      if (bluetooth.isOn) {
+      if (this.dependencies.bluetooth.isOn) {
         this.publishRevision();
       } else if (this.state.remainingBroadcastMs > 0) {
         this.updateState({ fix });
@@ -177,6 +173,15 @@ export class Broadcast {
     this.onChange();
   }
 
+  private selectFix(): BroadcastState['fix'] {
+    const { device, location } = this.dependencies;
+    return selectFixToSend(
+      location.store.getState().fix,
+      this.state.fix,
+      device.clock.getTime(),
+    );
+  }
+
   private requestFix(): void {
     const { scope, location } = this.dependencies;
     scope.runTask(() => location.requestFix());
@@ -190,7 +195,7 @@ export class Broadcast {
   }
 
   private publishRevision(): void {
-    const { device, location, mesh } = this.dependencies;
+    const { device, mesh } = this.dependencies;
     const now = device.clock.getTime();
     this.updateState({
       revision: this.state.isCancelled
@@ -199,10 +204,7 @@ export class Broadcast {
       signedAt: now,
       // No phone holds an expired SOS, so its receipts no longer count.
       receipts: this.isRevisionExpired() ? {} : this.state.receipts,
-      fix: selectUsableFix(
-        [location.store.getState().fix, this.state.fix],
-        now,
-      ),
+      fix: this.selectFix(),
     });
     const draft = createRecordDraft(this.state);
     mesh.node.publishRecord(

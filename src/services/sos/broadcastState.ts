@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit';
 import { z } from 'zod';
 import { getDistanceMeters } from '../../models/geometry';
 import type { LocationFix } from '../../models/location';
@@ -8,6 +9,7 @@ import type { RecordDraft } from '../mesh/sosRecord';
 export const REPEAT_INTERVAL_MS = 30_000;
 export const BROADCAST_DURATION_MS = 10 * 60_000;
 const MAX_FIX_AGE_MS = 15 * 60_000;
+const COARSE_FIX_MARGIN_METERS = 100;
 const SIGNIFICANT_DISTANCE_METERS = 20;
 const SIGNIFICANT_FIX_AGE_MS = 2 * 60_000;
 
@@ -51,16 +53,24 @@ export const INITIAL_PROGRESS = {
   receipts: {},
 } satisfies Partial<BroadcastState>;
 
-/** The first candidate that is recent enough to send. */
-export function selectUsableFix(
-  candidates: (LocationFix | null)[],
+/** `fix` is far less accurate than `sentFix` and shows no movement, as a network fix indoors. */
+function isCoarserCopy(fix: LocationFix, sentFix: LocationFix): boolean {
+  return (
+    fix.accuracyMeters > sentFix.accuracyMeters + COARSE_FIX_MARGIN_METERS &&
+    getDistanceMeters(sentFix, fix) <= fix.accuracyMeters
+  );
+}
+
+/** Returns null when neither fix is within MAX_FIX_AGE_MS of `now`. */
+export function selectFixToSend(
+  latestFix: LocationFix | null,
+  sentFix: LocationFix | null,
   now: number,
 ): LocationFix | null {
-  return (
-    candidates.find(
-      fix => fix && Math.abs(now - fix.measuredAt) <= MAX_FIX_AGE_MS,
-    ) ?? null
+  const [fix = null, olderFix] = compact([latestFix, sentFix]).filter(
+    ({ measuredAt }) => Math.abs(now - measuredAt) <= MAX_FIX_AGE_MS,
   );
+  return fix && olderFix && isCoarserCopy(fix, olderFix) ? olderFix : fix;
 }
 
 export function needsFreshFix({ fix }: BroadcastState, now: number): boolean {
