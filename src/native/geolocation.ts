@@ -8,7 +8,12 @@ import type { LocationFix } from '../models/location';
 import { requestFixWithFallback } from './requestFixWithFallback';
 import { shareSubscription } from './shareSubscription';
 
-const MAX_CACHED_FIX_AGE_MS = 10_000;
+// Android stamps a GPS fix with satellite time, which can be hours from an offline phone's clock.
+// A cached fix's age is then unknown, and can be negative, so only live fixes are accepted there.
+const USES_SATELLITE_TIME = Platform.OS === 'android';
+const MAX_CACHED_FIX_AGE_MS = USES_SATELLITE_TIME
+  ? Number.MIN_SAFE_INTEGER
+  : 10_000;
 const WATCH_DISTANCE_METERS = 5;
 
 NativeGeolocation.setRNConfiguration({
@@ -24,7 +29,7 @@ function convertToFix({ coords, timestamp }: GeolocationResponse): LocationFix {
     lat: coords.latitude,
     lon: coords.longitude,
     accuracyMeters: coords.accuracy,
-    measuredAt: Math.round(timestamp),
+    measuredAt: USES_SATELLITE_TIME ? Date.now() : Math.round(timestamp),
   };
 }
 
