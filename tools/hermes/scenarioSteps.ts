@@ -9,6 +9,7 @@ import {
 } from '../../dev/standIns/simulatedPhone';
 import { formatStickPages } from '../../src/i18n/formatStickPages';
 import type { BoundingBox } from '../../src/models/geometry';
+import { parseTime } from '../../src/services/alerts/formats/parseTime';
 import type { CoreServices } from '../../src/services/app/coreServices';
 import type { Services } from '../../src/services/app/services';
 
@@ -118,6 +119,10 @@ export const SCENARIO_STEPS: Record<string, ScenarioStep> = {
       await clock.advanceTime(BACKGROUND_WORK_MS);
       return distantCore.incomingSos.store.getState().messages;
     },
+  },
+  parseTime: {
+    expectedText: String(Date.UTC(2027, 0, 8, 12)),
+    runStep: async () => parseTime('8 Jan 2027 13:00 +0100'),
   },
   parseNws: createAlertStep('nws', SAMPLE_AREAS.baltimore),
   parseEccc: createAlertStep('eccc', SAMPLE_AREAS.ottawa),

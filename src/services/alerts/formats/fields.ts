@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { SEVERITIES, type Severity } from '../../../models/alert';
 import type { ParseContext } from './alertBatch';
+import { parseTime } from './parseTime';
 
 const COLOR_SEVERITIES = new Map<string, Severity>([
   ['red', 'extreme'],
@@ -21,9 +22,7 @@ export const textSchema = z
 export const identifierSchema = z.string().trim().min(1);
 
 /** ISO 8601 or RFC 822, to epoch milliseconds. A missing or invalid time becomes null. */
-export const optionalTimeSchema = textSchema.transform(
-  text => Date.parse(text) || null,
-);
+export const optionalTimeSchema = textSchema.transform(parseTime);
 
 export const timeSchema = optionalTimeSchema.pipe(z.number());
 
