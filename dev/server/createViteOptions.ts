@@ -1,18 +1,19 @@
 import type { InlineConfig, PreviewServer, ViteDevServer } from 'vite';
 import { createLocalServices } from './createLocalServices';
 
-function mountLocalServices(server: ViteDevServer | PreviewServer): void {
-  server.middlewares.use('/services', createLocalServices());
-}
-
-export function createViteOptions(): InlineConfig {
+export function createViteOptions(
+  services = createLocalServices(),
+): InlineConfig {
+  const mountServices = (server: ViteDevServer | PreviewServer) => {
+    server.middlewares.use('/services', services);
+  };
   return {
     configFile: 'dev/vite.config.mts',
     plugins: [
       {
         name: 'local-services',
-        configureServer: mountLocalServices,
-        configurePreviewServer: mountLocalServices,
+        configureServer: mountServices,
+        configurePreviewServer: mountServices,
       },
     ],
   };

@@ -1,3 +1,4 @@
+import { memoize } from 'es-toolkit';
 import { createContext, useContext } from 'react';
 import { StyleSheet } from 'react-native';
 import { DARK_COLORS, DARK_TONES, LIGHT_COLORS, LIGHT_TONES } from './colors';
@@ -23,15 +24,16 @@ export function useTheme(): Theme {
   return useContext(ThemeContext);
 }
 
-/** Builds the style sheet once per theme and returns a hook that selects the current one. */
+/** Returns a hook for the current theme's style sheet, which is built on first use. */
 export function createStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   defineStyles: (
     theme: Theme,
   ) => Styles & StyleSheet.NamedStyles<Record<string, unknown>>,
 ): () => Styles {
-  const lightStyles = StyleSheet.create(defineStyles(LIGHT_THEME));
-  const darkStyles = StyleSheet.create(defineStyles(DARK_THEME));
+  const getStyles = memoize((theme: Theme) =>
+    StyleSheet.create(defineStyles(theme)),
+  );
   return function useStyles() {
-    return useTheme().isDark ? darkStyles : lightStyles;
+    return getStyles(useTheme());
   };
 }

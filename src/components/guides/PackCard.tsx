@@ -1,4 +1,6 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { shallow } from 'zustand/shallow';
 import { t } from '../../i18n';
 import type { KnowledgePack } from '../../models/pack';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
@@ -16,7 +18,7 @@ import {
   PackSummary,
 } from './PackSummary';
 
-export function PackCard({ pack }: { pack: KnowledgePack }) {
+function PackCardView({ pack }: { pack: KnowledgePack }) {
   const navigation = useAppNavigation();
   const { packs } = useServices();
   const installLabel = useInstallLabel();
@@ -53,6 +55,11 @@ export function PackCard({ pack }: { pack: KnowledgePack }) {
     </Card>
   );
 }
+
+/** The store copies every pack whenever one of them changes. */
+export const PackCard = memo(PackCardView, (previous, next) =>
+  shallow(previous.pack, next.pack),
+);
 
 const styles = StyleSheet.create({
   card: { paddingVertical: SPACING.md },

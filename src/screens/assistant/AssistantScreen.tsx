@@ -12,6 +12,7 @@ import { LoadingState } from '../../components/common/LoadingState';
 import type { TabParams } from '../../navigation/types';
 import { useServices } from '../../stores/appStore';
 import { useAssistantStore } from '../../stores/assistantStore';
+import { usePreloadSearch } from '../../stores/guideSearchStore';
 import { showToastOnFailure } from '../../stores/toastStore';
 import { useAskByVoice } from '../../stores/voiceStore';
 
@@ -56,6 +57,7 @@ export function AssistantScreen(props: AssistantScreenProps) {
   const messages = useAssistantStore(state => state.messages);
   useVoiceRoute(props);
   useReplyAnnouncements();
+  usePreloadSearch();
   const askQuestion = (question: string) =>
     showToastOnFailure(assistant.askQuestion(question));
   if (!isLoaded) {

@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { AlertsFigure } from '../../components/alerts/AlertsFigure';
 import { EmergencyCardGrid } from '../../components/cards/EmergencyCardGrid';
 import { ActionCard, ActionGrid } from '../../components/common/ActionCard';
@@ -20,6 +21,8 @@ import { useOpenTab } from '../../navigation/useAppNavigation';
 
 export function HomeScreen() {
   const openTab = useOpenTab();
+  // False in the first render, so that SOS does not wait for what is off screen.
+  const hasPainted = useDeferredValue(true, false);
   return (
     <Screen>
       <HomeSos />
@@ -48,13 +51,17 @@ export function HomeScreen() {
         />
       </ActionGrid>
       <BluetoothNotice />
-      <EmergencyCardGrid />
-      <ReadinessCard />
-      <ListGroup>
-        <LowBatteryRow />
-      </ListGroup>
-      <NearestResourcesCard />
-      <PermissionNotice name="location" />
+      {hasPainted && (
+        <>
+          <EmergencyCardGrid />
+          <ReadinessCard />
+          <ListGroup>
+            <LowBatteryRow />
+          </ListGroup>
+          <NearestResourcesCard />
+          <PermissionNotice name="location" />
+        </>
+      )}
     </Screen>
   );
 }

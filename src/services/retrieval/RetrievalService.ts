@@ -7,6 +7,7 @@ import type {
   RetrievalResult,
 } from '../../models/retrieval';
 import { ChunkEmbedder, type RetrievalDependencies } from './ChunkEmbedder';
+import { getLexicon } from './lexicon';
 import { getContentKey, loadIndex } from './loadIndex';
 import { readChunk } from './readChunk';
 import { resolveQuestion } from './resolveQuestion';
@@ -72,6 +73,13 @@ export class RetrievalService {
   /** Treats the last word of `text` as a prefix. Includes guides that are not installed. */
   async searchGuides(text: string): Promise<GuideSearchResult[]> {
     return searchGuides(await this.getIndex(), text);
+  }
+
+  /** Does the one-time work that would otherwise delay the first question. */
+  async preloadSearch(): Promise<void> {
+    await this.getIndex();
+    await this.dependencies.device.clock.yieldThread();
+    getLexicon();
   }
 
   /** Loads the term index and computes missing embeddings. Runs by itself after every change. */

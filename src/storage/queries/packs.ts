@@ -1,7 +1,11 @@
 import { eq } from 'drizzle-orm';
+import { chunk } from 'es-toolkit';
 import type { Guide } from '../../models/guide';
 import type { Database, Orm } from '../Database';
 import { chunksTable, guidesTable, packsTable } from '../schema/packs';
+
+// Well below SQLite's limit of 32,766 parameters in a statement.
+const ROWS_PER_INSERT = 200;
 
 export type InstalledPack = typeof packsTable.$inferSelect;
 
@@ -26,15 +30,16 @@ export function writePack(
     await transaction
       .insert(guidesTable)
       .values(guides.map(guide => ({ id: guide.id, packId: pack.id, guide })));
-    for (const guide of guides) {
-      await transaction.insert(chunksTable).values(
-        guide.sections.map(section => ({
-          id: `${guide.id}#${section.id}`,
-          guideId: guide.id,
-          sectionId: section.id,
-          text: section.body,
-        })),
-      );
+    const chunkRows = guides.flatMap(guide =>
+      guide.sections.map(section => ({
+        id: `${guide.id}#${section.id}`,
+        guideId: guide.id,
+        sectionId: section.id,
+        text: section.body,
+      })),
+    );
+    for (const rows of chunk(chunkRows, ROWS_PER_INSERT)) {
+      await transaction.insert(chunksTable).values(rows);
     }
   });
 }

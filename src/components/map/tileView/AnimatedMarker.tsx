@@ -1,8 +1,11 @@
+import { isEqual } from 'es-toolkit';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   type SharedValue,
 } from 'react-native-reanimated';
+import useLatestCallback from 'use-latest-callback';
 import { convertToWorldPoint } from '../../../models/viewport';
 import { MIN_TOUCH_SIZE } from '../../../theme';
 import { Touchable } from '../../common/Touchable';
@@ -14,7 +17,7 @@ interface AnimatedMarkerProps {
   pose: SharedValue<Pose>;
 }
 
-export function AnimatedMarker({ marker, pose }: AnimatedMarkerProps) {
+function MarkerView({ marker, pose }: AnimatedMarkerProps) {
   const { label, symbol, onPress } = marker;
   const { x: worldX, y: worldY } = convertToWorldPoint(marker.position);
   const transformStyle = useAnimatedStyle(() => ({
@@ -33,6 +36,29 @@ export function AnimatedMarker({ marker, pose }: AnimatedMarkerProps) {
       )}
     </Animated.View>
   );
+}
+
+function areMarkersEqual(previous: MapMarker, next: MapMarker): boolean {
+  return (
+    previous.label === next.label &&
+    previous.onPress === next.onPress &&
+    isEqual(previous.position, next.position) &&
+    isEqual(previous.symbol.props, next.symbol.props)
+  );
+}
+
+const MemoizedMarkerView = memo(
+  MarkerView,
+  (previous, next) =>
+    previous.pose === next.pose &&
+    areMarkersEqual(previous.marker, next.marker),
+);
+
+/** Each step of a pan lists new marker objects, of which only the changed ones render. */
+export function AnimatedMarker({ marker, pose }: AnimatedMarkerProps) {
+  const handlePress = useLatestCallback(() => marker.onPress?.());
+  const onPress = marker.onPress && handlePress;
+  return <MemoizedMarkerView marker={{ ...marker, onPress }} pose={pose} />;
 }
 
 const styles = StyleSheet.create({

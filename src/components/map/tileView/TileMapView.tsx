@@ -23,6 +23,7 @@ export function TileMapView(props: MapViewProps) {
     [renderedCamera, size],
   );
   useEffect(() => onViewportChange(viewport), [onViewportChange, viewport]);
+  const markers = useMemo(() => listMarkers(props), [props]);
 
   const bounds = getViewportBounds(viewport, PRELOAD_MARGIN_PIXELS);
   const tileZoom = clamp(Math.round(viewport.zoom), minZoom, MAX_TILE_ZOOM);
@@ -40,7 +41,7 @@ export function TileMapView(props: MapViewProps) {
           />
         ))}
         <View style={styles.dimmingOverlay} />
-        {listMarkers(props).map(marker => (
+        {markers.map(marker => (
           <AnimatedMarker key={marker.key} marker={marker} pose={pose} />
         ))}
       </View>
