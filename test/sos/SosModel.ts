@@ -45,6 +45,11 @@ async function restartApp(user, isKeystoreLocked) {
   user.app = await user.app.restartApp();
 }
 
+function setOutOfRange(user, isOutOfRange) {
+  user.isOutOfRange = isOutOfRange;
+  moveApp(user.app, user.index * SPACING_METERS + (isOutOfRange ? 1000 : 0));
+}
+
 function shiftClock(user, shiftMs) {
   user.hasClockShifted = true;
   user.app.clock.setTime(user.app.clock.getTime() + shiftMs);
@@ -90,13 +95,7 @@ export const EVENTS = {
     user.app.phone.setState({ permissions: { ...permissions, bluetooth } });
     toggleState(user, 'isForeground');
   },
-  toggleRange(user) {
-    user.isOutOfRange = !user.isOutOfRange;
-    moveApp(
-      user.app,
-      user.index * SPACING_METERS + (user.isOutOfRange ? 1000 : 0),
-    );
-  },
+  toggleRange: user => setOutOfRange(user, !user.isOutOfRange),
   setClockForward: user => shiftClock(user, 2 * HOUR_MS),
   setClockBack: user => shiftClock(user, -2 * HOUR_MS),
   restartApp: user => restartApp(user, false),
@@ -158,15 +157,15 @@ export class SosModel {
   }
 
   /** Removes every obstacle to delivery. */
-  async gatherPhones() {
+  async restoreConnectivity() {
     for (const user of this.users) {
       user.app.phone.setState({ isForeground: false });
       await openStorage(user);
       user.previousIds = new Set(getIncoming(user.app).map(({ id }) => id));
     }
-    for (const { app } of this.users) {
-      moveApp(app, 0);
-      app.phone.setState({
+    for (const user of this.users) {
+      setOutOfRange(user, false);
+      user.app.phone.setState({
         isBluetoothOn: true,
         isForeground: true,
         permissions: GRANTED_PERMISSIONS,
@@ -255,7 +254,7 @@ export class SosModel {
     );
   }
 
-  /** Call after `gatherPhones`. */
+  /** Call after `restoreConnectivity`. */
   expectDelivery() {
     for (const user of this.users) {
       const outgoing = getOutgoing(user.app);

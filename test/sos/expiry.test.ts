@@ -116,3 +116,11 @@ describe.each([-2, 2, 48])(
     });
   },
 );
+
+test("a live SOS stays active when the receiver's clock was set forward across a restart", async () => {
+  shiftClock(receiver, 2 * HOUR_MS);
+  receiver = await receiver.restartApp();
+  await world.advanceTime();
+
+  expect(getIncoming(receiver)).toMatchObject([{ isExpired: false }]);
+});

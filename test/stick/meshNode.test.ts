@@ -56,6 +56,16 @@ test('the stick also holds an SOS that was sent from the phone', async () => {
   expect(getIncoming(await startPassingPhone(world))).toHaveLength(1);
 });
 
+test('the stick holds an SOS that the restarted phone recovered from a neighbor', async () => {
+  const { world, owner, stick } = await createWorldWithSos();
+  await startPassingPhone(world);
+  world.clock.setTime(world.clock.getTime() + 2 * HOUR_MS);
+  await owner.restartApp();
+  await world.advanceTime(MINUTE_MS);
+
+  expect(stick.getScreenText()).toContain('SOS RECEIVED');
+});
+
 test('a rebooted stick still offers the SOS', async () => {
   const { world, owner, stick } = await createWorldWithSos();
   await owner.application.stopServices();

@@ -41,7 +41,7 @@ export class MeshNode {
     );
   }
 
-  /** Makes this node the origin again of an SOS that a neighbor returned before storage opened. */
+  /** Makes this node the origin again of its own SOS that a neighbor returned after a restart. */
   reclaimMessage(tag: string, note: Uint8Array | null): void {
     const message = this.messages.getMessage(tag);
     if (message && !isOwnMessage(message)) {

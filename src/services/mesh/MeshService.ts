@@ -67,7 +67,11 @@ export class MeshService {
   attachStorage(storage: Storage): Promise<void> {
     this.signingKey = storage.signingKey;
     return this.document.attachStorage(storage, storedMessages =>
-      restoreMessages(this.dependencies.device, this.node, storedMessages),
+      restoreMessages(
+        this.dependencies.device,
+        this.node.messages,
+        storedMessages,
+      ),
     );
   }
 

@@ -2,7 +2,6 @@ import { z } from 'zod';
 import type { Device } from '../../device';
 import { convertToBytes, convertToString } from '../../utils/bytes';
 import { convertToWallTime } from '../../utils/wallClock';
-import type { MeshNode } from './MeshNode';
 import type { MessageStore } from './MessageStore';
 import { decodeRecord } from './sosRecord';
 import { MAX_AGE_MS } from './wire/protocol';
@@ -42,7 +41,7 @@ export function serializeMessages(
 
 export function restoreMessages(
   { clock, cryptography }: Device,
-  node: MeshNode,
+  store: MessageStore,
   storedMessages: StoredMessages,
 ): void {
   for (const stored of storedMessages) {
@@ -50,11 +49,8 @@ export function restoreMessages(
     const record =
       ageMs < MAX_AGE_MS &&
       decodeRecord(cryptography, convertToBytes(stored.record, 'base64'));
-    if (
-      record &&
-      record.revision > node.messages.getSummary(record.tag).revision
-    ) {
-      node.messages.acceptRecord(
+    if (record && record.revision > store.getSummary(record.tag).revision) {
+      store.acceptRecord(
         {
           record,
           note: decodeOptional(stored.note),
@@ -64,8 +60,6 @@ export function restoreMessages(
         stored.sourceId,
         decodeOptional(stored.receiptKey),
       );
-    } else if (record && stored.sourceId === null) {
-      node.reclaimMessage(record.tag, decodeOptional(stored.note));
     }
   }
 }

@@ -127,6 +127,10 @@ export class Broadcast {
   }
 
   handleMessage(message: CarriedMessage): void {
+    this.dependencies.mesh.node.reclaimMessage(
+      this.identity.tag,
+      createRecordDraft(this.state).note,
+    );
     if (message.record.type !== 'safe') {
       this.updateState({ receipts: this.mergeReceipts(message) });
       return;

@@ -142,16 +142,11 @@ export class IncomingSosService {
   private addVerified(envelope: Envelope): void {
     const previous = this.findVerified(envelope.record.id);
     const sos = describeIncoming(this.dependencies.device, envelope, previous);
-    const isReplay =
-      previous &&
-      (sos.revision < previous.revision ||
-        (sos.revision === previous.revision &&
-          previous.isExpired &&
-          sos.hasClockMismatch));
+    const isOutdated = sos.revision < (previous?.revision ?? 0);
     const isCancelOfUnknownSos =
       sos.status === 'cancelled' &&
       !this.messages.some(({ id }) => id === sos.id);
-    if (isReplay || isCancelOfUnknownSos) {
+    if (isOutdated || isCancelOfUnknownSos) {
       return;
     }
     this.setMessages([
