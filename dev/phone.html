@@ -20,6 +20,10 @@
       * {
         scrollbar-width: none;
       }
+      /* Android's system font, so that layout is the same on every computer. */
+      body :is(div, h1, input, textarea)[dir] {
+        font-family: Roboto, sans-serif;
+      }
     </style>
   </head>
   <body>

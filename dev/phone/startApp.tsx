@@ -1,3 +1,6 @@
+import '@fontsource/roboto/latin-400.css';
+import '@fontsource/roboto/latin-600.css';
+import '@fontsource/roboto/latin-700.css';
 import iconFontUrl from '@react-native-vector-icons/material-icons/fonts/MaterialIcons.ttf?url';
 import { createRoot } from 'react-dom/client';
 import { App } from '../../App';
@@ -12,6 +15,7 @@ import { browserDiagnostics } from './browserDiagnostics';
 import { connectToRadioMedium, connectToWorkbench } from './connectToWorkbench';
 import { createWasmModelRuntime } from './createWasmModelRuntime';
 import { enableTestCrashes } from './enableTestCrashes';
+import { simulateAccessibility } from './simulateAccessibility';
 
 declare global {
   interface Window {
@@ -45,6 +49,7 @@ export function startApp(
   application.openStorage();
   window.application = application;
   enableTestCrashes(phone, application);
+  simulateAccessibility(phone);
 
   document.fonts.add(
     new FontFace('MaterialIcons-Regular', `url(${iconFontUrl})`),

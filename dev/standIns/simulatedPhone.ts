@@ -33,6 +33,8 @@ export interface PhoneState {
   foregroundService: ForegroundServiceOptions | null;
   regionCode: string | null;
   languageTags: string[];
+  /** The system text size as a multiplier. The app reads it at launch. */
+  fontScale: number;
   permissions: Record<PermissionName, PermissionStatus>;
   isForeground: boolean;
   /** Increase it to run a background fetch. */
@@ -73,6 +75,7 @@ export function createSimulatedPhone(
     foregroundService: null,
     regionCode: 'US',
     languageTags: ['en-US'],
+    fontScale: 1,
     permissions: {
       location: 'denied',
       backgroundLocation: 'denied',

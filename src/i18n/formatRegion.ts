@@ -9,26 +9,19 @@ import {
 } from '../models/mapRegion';
 import { formatBytes } from './format';
 
-export function formatTileCount(tileCount: number): string {
-  return tileCount.toLocaleString('en-GB');
-}
-
 export function formatEstimate(
-  { tileCount, sizeBytes }: RegionEstimate,
+  { sizeBytes }: RegionEstimate,
   pauseReason: PauseReason | null,
 ): string {
   return pauseReason === 'noTileSource'
     ? t('regions.placesOnly')
-    : t('regions.estimate', {
-        tileCount: formatTileCount(tileCount),
-        size: formatBytes(sizeBytes),
-      });
+    : t('regions.estimate', { size: formatBytes(sizeBytes) });
 }
 
 export function formatRefusal(refusal: RegionRefusal): string {
   return t(`regions.refusal.${refusal}`, {
     regionLimit: MAX_REGION_COUNT,
-    tileLimit: formatTileCount(MAX_REGION_TILE_COUNT),
+    tileLimit: MAX_REGION_TILE_COUNT.toLocaleString('en-GB'),
   });
 }
 

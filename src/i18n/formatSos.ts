@@ -15,6 +15,8 @@ import {
   formatDistance,
 } from './formatGeography';
 
+const MAX_FRESH_POSITION_AGE_MS = 15 * 60_000;
+
 /** Distance and direction from `origin`, or the coordinates when `origin` is unknown. */
 export function formatSosLocation(
   sos: IncomingSos,
@@ -34,15 +36,27 @@ export function formatSosLocation(
   });
 }
 
+/** Returns null unless the position is old enough that the sender may have moved. */
+export function formatStalePosition(
+  { locAt }: IncomingSos,
+  now: number,
+): string | null {
+  return locAt !== null && now - locAt > MAX_FRESH_POSITION_AGE_MS
+    ? t('sos.incoming.stalePosition', { age: formatRelativeTime(locAt, now) })
+    : null;
+}
+
 export function formatSosSummary(
   sos: IncomingSos,
   origin: Coordinates | null,
   units: UnitSystem,
+  now: number,
 ): string {
   return [
     !sos.isVerified && t('sos.incoming.unverified'),
     t(`sos.types.${sos.type}`),
     formatSosLocation(sos, origin, units),
+    formatStalePosition(sos, now),
   ]
     .filter(Boolean)
     .join(' · ');

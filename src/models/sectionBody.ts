@@ -1,3 +1,4 @@
+import { dropWhile } from 'es-toolkit';
 import { Lexer, type MarkedToken, type Token } from 'marked';
 import { parseGuideLink, type GuideReference } from './guide';
 
@@ -14,6 +15,8 @@ export type BodyBlock =
 const PLAIN_STYLE = { isBold: false, link: null };
 const WORD_JOINER = '\u2060';
 const NO_BREAK_SPACE = '\u00a0';
+const SENTENCE_END_PATTERN = /[.?!]( |$)/;
+const FINAL_PUNCTUATION_PATTERN = /[.?!]$/;
 const RANGE_DASH_PATTERN = /(\d)([–-])(?=\d)/g;
 const UNIT_SPACE_PATTERN =
   /([\d¼½¾⅓]) (?=(?:[ckm]?m|in|ft|[km]?g|mcg|m[lL]|lb|oz|°[CF]|mph|psi)\b)/g;
@@ -63,18 +66,31 @@ export function getBlockText(block: Pick<BodyBlock, 'spans'>): string {
   return block.spans.map(span => span.text).join('');
 }
 
-/** Separates the bold action that opens a step from the text after it. */
-export function splitLeadingAction(spans: TextSpan[]) {
-  const plainIndex = spans.findIndex(span => !span.isBold);
-  const detailIndex = plainIndex < 0 ? spans.length : plainIndex;
-  return {
-    actionSpans: spans.slice(0, detailIndex),
-    detailSpans: spans
-      .slice(detailIndex)
-      .map((span, index) =>
-        index === 0 ? { ...span, text: span.text.trimStart() } : span,
-      ),
-  };
+/** Splits a step after its first sentence, so that a condition stays with its action. Bold text is never split. */
+export function splitLeadSentence(spans: TextSpan[]) {
+  for (const [index, span] of spans.entries()) {
+    const punctuationIndex = span.text.search(
+      span.isBold ? FINAL_PUNCTUATION_PATTERN : SENTENCE_END_PATTERN,
+    );
+    if (punctuationIndex >= 0) {
+      const leadText = span.text.slice(0, punctuationIndex + 1);
+      const detailText = span.text.slice(punctuationIndex + 1);
+      return {
+        leadSpans: [...spans.slice(0, index), { ...span, text: leadText }],
+        detailSpans: trimLeadingSpace([
+          { ...span, text: detailText },
+          ...spans.slice(index + 1),
+        ]),
+      };
+    }
+  }
+  return { leadSpans: spans, detailSpans: [] };
+}
+
+function trimLeadingSpace(spans: TextSpan[]): TextSpan[] {
+  return dropWhile(spans, span => span.text.trim() === '').map((span, index) =>
+    index === 0 ? { ...span, text: span.text.trimStart() } : span,
+  );
 }
 
 /** Prevents a line break inside a quantity such as "5–6 cm", where it could be misread. */

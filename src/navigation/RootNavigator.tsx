@@ -5,6 +5,7 @@ import {
 } from '@react-navigation/native';
 import { useMemo, useState, type PropsWithChildren } from 'react';
 import type { FallbackProps } from 'react-error-boundary';
+import { StatusAnnouncer } from '../components/announcements/StatusAnnouncer';
 import { CrashBoundary } from '../components/recovery/CrashBoundary';
 import { t } from '../i18n';
 import { RecoveryScreen } from '../screens/recovery/RecoveryScreen';
@@ -90,6 +91,9 @@ export function RootNavigator() {
       <StackNavigator>
         <RootScreen />
       </StackNavigator>
+      <CrashBoundary fallback={null}>
+        <StatusAnnouncer />
+      </CrashBoundary>
     </CrashBoundary>
   );
 }

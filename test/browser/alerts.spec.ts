@@ -72,14 +72,14 @@ test('expired alerts have their own filter after an offline restart', async ({
   phone,
 }) => {
   await phone.completeFirstRun();
-  await expect(phone.getButton('Alerts, 1, Moderate: 1')).toBeVisible();
+  await expect(phone.getButton('Alerts, 1, Moderate')).toBeVisible();
   await phone.setState({ isAirplaneMode: true });
   await phone.restartApp();
   await phone.openTab('Alerts');
   await phone.screen.getByRole('radio', { name: 'Expired, 1' }).click();
 
   await expect(
-    phone.getButton(/^Moderate, Dense Fog Advisory, Ended/),
+    phone.getButton(/^Moderate, Dense Fog Advisory, .*, Ended/),
   ).toBeVisible();
 });
 
@@ -104,7 +104,7 @@ test('choosing an area moves the other areas out of the active list', async ({
 
 test('a region override replaces the last country', async ({ phone }) => {
   await phone.completeFirstRun();
-  await expect(phone.getButton('Alerts, 1, Moderate: 1')).toBeVisible();
+  await expect(phone.getButton('Alerts, 1, Moderate')).toBeVisible();
   await phone.setState({ hasGpsSignal: false });
   await phone.restartApp();
   await phone.openTab('Settings');

@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { configureModel } from './support/configureModel';
 import { expect, test } from './support/fixtures';
 
 test.beforeEach(({ phone }) => phone.completeFirstRun());
@@ -90,22 +90,10 @@ test('a build without models says so and offers no download', async ({
 });
 
 test('the chat offers a configured model, which downloads and deletes', async ({
-  page,
   phone,
 }) => {
-  const body = Buffer.alloc(2000);
-  const instruct = {
-    name: 'Sample',
-    url: 'https://models.holdfast.test/sample.gguf',
-    sizeBytes: body.length,
-    sha256: createHash('sha256').update(body).digest('hex'),
-  };
-  await page.route('**/models.holdfast.test/config.json', route =>
-    route.fulfill({ json: { instruct } }),
-  );
-  await page.route('**/sample.gguf', route => route.fulfill({ body }));
   await phone.installPack('First aid');
-  await phone.restartApp();
+  await configureModel(phone);
   await phone.openTab('Assistant');
 
   await phone.tapButton(/^Get the offline model, Optional, 2 kB/);

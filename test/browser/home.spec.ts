@@ -1,4 +1,5 @@
 import { expect, test } from './support/fixtures';
+import { holdSos } from './support/sosActions';
 
 test('the call button dials the emergency number of the located country', async ({
   page,
@@ -50,4 +51,34 @@ test('a locked keystore opens Home with a retry that restores the data', async (
   await phone.openTab('Guides');
 
   await expect(phone.getButton('First aid, Installed')).toBeVisible();
+});
+
+test('the first row of cards fits above the tab bar of a 390 by 844 phone', async ({
+  page,
+  phone,
+}) => {
+  // A phone has insets of 47 and 34, and its header is 44 high where the browser's is 64.
+  await page.setViewportSize({ width: 390, height: 844 - 47 - 34 + (64 - 44) });
+  await phone.completeFirstRun();
+  await expect(phone.getButton('CPR, Adult')).toBeInViewport({ ratio: 1 });
+});
+
+test('an active SOS replaces the hold button with its status', async ({
+  phone,
+}) => {
+  await phone.completeFirstRun();
+  await holdSos(phone);
+  await phone.goBack();
+  await expect(phone.getButton('View or cancel your SOS')).toBeVisible();
+  await expect(phone.getButton(/^Send SOS$/)).toBeHidden();
+});
+
+test('a tap on the text of a switch row toggles the switch', async ({
+  phone,
+}) => {
+  await phone.completeFirstRun();
+  await phone.getText('Low battery mode').click();
+  await expect(
+    phone.screen.getByRole('switch', { name: 'Low battery mode' }),
+  ).toBeChecked();
 });

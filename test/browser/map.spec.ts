@@ -91,7 +91,7 @@ test('one tap on Home leads to the nearest three resources', async ({
   await phone.completeFirstRun();
   await phone.tapButton('Download around me');
 
-  await expect(phone.getButton(/, [\d.]+ (ft|mi), /)).toHaveText([
+  await expect(phone.getButton(/, [\d.]+ (ft|mi)$/)).toHaveText([
     /Water fountain or tap/,
     /Old Park Pump/,
     /Assembly point/,
@@ -165,8 +165,6 @@ test('dragging a corner past the tile limit is refused with the reason', async (
   };
   await dragMouse(page, corner, { x: 30, y: 120 });
 
-  await expect(
-    phone.getText('A region can have up to 50,000 tiles'),
-  ).toBeVisible();
+  await expect(phone.getText('the limit is 50,000 map squares')).toBeVisible();
   await expect(phone.getButton(/^Download: /)).toBeDisabled();
 });

@@ -1,5 +1,5 @@
-import { createHash } from 'node:crypto';
 import { DEFAULT_POSITION } from '../../dev/standIns/simulatedPhone';
+import { configureModel } from './support/configureModel';
 import { expect, test } from './support/fixtures';
 import { downloadRegion } from './support/mapActions';
 import { readStoredFiles } from './support/readStoredFiles';
@@ -54,21 +54,6 @@ function getRequestedHost(request) {
   return host === new URL(process.env.WORKBENCH_URL).host
     ? (pathname.match(/^\/services\/([^/]+)/)?.[1] ?? null)
     : host;
-}
-
-async function configureModel(phone) {
-  const body = Buffer.alloc(2000);
-  const instruct = {
-    name: 'Sample',
-    url: 'https://models.holdfast.test/sample.gguf',
-    sizeBytes: body.length,
-    sha256: createHash('sha256').update(body).digest('hex'),
-  };
-  await phone.page.route('**/models.holdfast.test/config.json', route =>
-    route.fulfill({ json: { instruct } }),
-  );
-  await phone.page.route('**/sample.gguf', route => route.fulfill({ body }));
-  await phone.restartApp();
 }
 
 async function runTour(phone) {
@@ -195,7 +180,7 @@ test('every screen opens while every request hangs', async ({
     phone,
     'Settings',
     [/^Storage use/, 'Storage use'],
-    [/^Language models/, 'Assistant models'],
+    [/^Language models/, 'Language models'],
   );
   await visitScreens(
     phone,
@@ -206,7 +191,7 @@ test('every screen opens while every request hangs', async ({
   await saveProfile(phone);
   await visitScreens(phone, 'Home', [/^Medical card/, 'Medical card']);
   await visitScreens(phone, 'Home', ['Stroke, Act FAST', /^Stroke/]);
-  await visitScreens(phone, 'Home', [/^Phones nearby/, 'SOS nearby']);
+  await visitScreens(phone, 'Home', [/^Phones, /, 'SOS nearby']);
   await visitScreens(phone, 'Home', ['Add a type or note', 'Type and note']);
   await pairStick(phone);
   await phone.tapButton('Rename stick');

@@ -15,7 +15,7 @@ test('acceptance 7: a 1 s press sends nothing', async ({
   phone,
   receiver,
 }) => {
-  await expect(phone.getButton('Phones nearby, 1')).toBeVisible();
+  await expect(phone.getButton('Phones, 1, Nearby')).toBeVisible();
   await phone.getButton('Send SOS').click({ delay: 1000 });
   await page.waitForTimeout(3000);
 

@@ -3,7 +3,7 @@ import {
   getPlainText,
   joinQuantities,
   parseSectionBody,
-  splitLeadingAction,
+  splitLeadSentence,
 } from '../../src/models/sectionBody';
 
 const phraseArbitrary = fc
@@ -16,18 +16,31 @@ test('numbered steps keep their order, action and detail', () => {
     fc.property(fc.array(fc.tuple(phraseArbitrary, phraseArbitrary)), steps => {
       const markdown = steps
         .map(
-          ([action, detail], index) => `${index + 1}. **${action}** ${detail}`,
+          ([action, detail], index) => `${index + 1}. **${action}.** ${detail}`,
         )
         .join('\n');
       const parsedSteps = parseSectionBody(markdown)
-        .map(block => splitLeadingAction(block.spans))
-        .map(({ actionSpans, detailSpans }) => [
-          joinSpans(actionSpans),
+        .map(block => splitLeadSentence(block.spans))
+        .map(({ leadSpans, detailSpans }) => [
+          joinSpans(leadSpans),
           joinSpans(detailSpans),
         ]);
-      expect(parsedSteps).toEqual(steps);
+      expect(parsedSteps).toEqual(
+        steps.map(([action, detail]) => [`${action}.`, detail]),
+      );
     }),
   );
+});
+
+test('a lead sentence continues past its bold action', () => {
+  const [step] = parseSectionBody(
+    '1. **Push fast,** about 1.5 in deep. Use both thumbs.',
+  );
+  const { leadSpans, detailSpans } = splitLeadSentence(step.spans);
+  expect([joinSpans(leadSpans), joinSpans(detailSpans)]).toEqual([
+    'Push fast, about 1.5 in deep.',
+    'Use both thumbs.',
+  ]);
 });
 
 test('no word is dropped, whatever markup surrounds it', () => {

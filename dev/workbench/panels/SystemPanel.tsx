@@ -32,6 +32,15 @@ export function SystemPanel() {
         options={{ '20 GB': 20e9, '400 MB': 400e6, None: 0 }}
         onChange={freeBytes => setState({ freeBytes })}
       />
+      <Select<number>
+        label="Text size"
+        value={state.fontScale}
+        options={{ '100%': 1, '130%': 1.3, '200%': 2 }}
+        onChange={fontScale => {
+          setState({ fontScale });
+          restartApp(phoneId);
+        }}
+      />
       <div className="buttons">
         <button onClick={() => restartApp(phoneId)}>Restart app</button>
         <button onClick={() => setAppRunning(phoneId, false)}>Close app</button>

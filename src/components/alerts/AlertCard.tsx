@@ -19,12 +19,16 @@ export function AlertCard({
 }) {
   const navigation = useAppNavigation();
   const timing = formatAlertTiming(alert, now);
+  const issueTime = t('alerts.timing.issued', {
+    time: formatRelativeTime(alert.sentAt, now),
+  });
   const labelParts = [
     t(`alerts.severity.${alert.severity}`),
-    alert.title,
-    timing,
     alert.match === 'unconfirmed' && t('alerts.unconfirmed'),
+    alert.title,
     alert.areaDesc,
+    timing,
+    issueTime,
   ];
   return (
     <Touchable
@@ -49,9 +53,7 @@ export function AlertCard({
         <View style={styles.footer}>
           <AppText variant="label">{timing}</AppText>
           <AppText variant="caption" color="mutedText">
-            {t('alerts.timing.issued', {
-              time: formatRelativeTime(alert.sentAt, now),
-            })}
+            {issueTime}
           </AppText>
         </View>
       </Card>

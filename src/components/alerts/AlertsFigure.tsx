@@ -32,11 +32,14 @@ function ActiveAlertCount() {
   const isCurrent = coverage.status === 'current';
   const coverageSummary = formatCoverage(coverage, 'summary', now);
   if (highestSeverity) {
-    const severitySummary = t('alerts.home.severityCount', {
-      severity: t(`alerts.severity.${highestSeverity}`),
-      alertCount: active.filter(alert => alert.severity === highestSeverity)
-        .length,
-    });
+    const severity = t(`alerts.severity.${highestSeverity}`);
+    const alertCount = active.filter(
+      alert => alert.severity === highestSeverity,
+    ).length;
+    const severitySummary =
+      alertCount === active.length
+        ? severity
+        : t('alerts.home.severityCount', { severity, alertCount });
     return (
       <AlertsLink
         value={String(active.length)}

@@ -1,5 +1,7 @@
 import { useState } from 'react';
 import { Keyboard, TextInput, View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { t } from '../../i18n';
 import { MAX_QUESTION_LENGTH } from '../../models/chat';
 import { useServices } from '../../stores/appStore';
@@ -16,6 +18,7 @@ export function QuestionInput({
   onSubmit(question: string): void;
 }) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const { voice } = useServices();
   const askByVoice = useAskByVoice();
   const isListening = useVoiceStore(state => state.isListening);
@@ -23,6 +26,10 @@ export function QuestionInput({
   const question = text.trim();
   const isTooLong = question.length > MAX_QUESTION_LENGTH;
   const canSubmit = question !== '' && !isTooLong;
+  const error = isTooLong
+    ? t('assistant.tooLong', { limit: MAX_QUESTION_LENGTH })
+    : null;
+  useAnnouncement(error);
   const submitQuestion = () => {
     if (canSubmit) {
       Keyboard.dismiss();
@@ -45,15 +52,19 @@ export function QuestionInput({
     <View style={styles.bar}>
       <ReplyStatus />
       <VoiceFailureNotice />
-      {isTooLong && (
-        <AppText variant="secondary" tone="danger" role="alert">
-          {t('assistant.tooLong', { limit: MAX_QUESTION_LENGTH })}
+      {error && (
+        <AppText variant="secondary" tone="danger">
+          {error}
         </AppText>
       )}
       <View style={styles.row}>
         <TextInput
           aria-label={t('assistant.questionLabel')}
-          placeholder={t('assistant.questionPlaceholder')}
+          placeholder={t(
+            isLargeText
+              ? 'assistant.shortQuestionPlaceholder'
+              : 'assistant.questionPlaceholder',
+          )}
           placeholderTextColor={styles.placeholder.color}
           value={text}
           onChangeText={changeText}

@@ -16,7 +16,11 @@ export function VoiceFailureNotice() {
     failure && failure !== 'permissionDenied'
       ? t(`assistant.voice.${failure}`)
       : null;
-  useAnnouncement(message);
+  useAnnouncement(
+    failure === 'permissionDenied'
+      ? t('permissions.microphone.notice')
+      : message,
+  );
   if (failure === 'permissionDenied') {
     return <PermissionNotice name="microphone" />;
   }

@@ -9,7 +9,7 @@ import { Touchable } from '../common/Touchable';
 import { useTintStyle } from '../common/useTintStyle';
 import { CARD_APPEARANCE } from './cardAppearance';
 
-const MIN_TILE_WIDTH = 76;
+const MIN_TILE_WIDTH = 70;
 
 function CardTile({ cardId }: { cardId: MainCardId }) {
   const navigation = useAppNavigation();

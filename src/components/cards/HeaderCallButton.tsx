@@ -2,7 +2,12 @@ import { View } from 'react-native';
 import { useDialNumber } from '../../hooks/useDialNumber';
 import { t } from '../../i18n';
 import { useEmergencyNumber } from '../../stores/locationStore';
-import { createStyles, RADIUS, SPACING } from '../../theme';
+import {
+  createStyles,
+  MAX_HEADER_FONT_SCALE,
+  RADIUS,
+  SPACING,
+} from '../../theme';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { Touchable } from '../common/Touchable';
@@ -19,8 +24,11 @@ export function HeaderCallButton() {
     >
       <View style={styles.pill}>
         <Icon name="call" size={18} color="white" />
-        {/* The native header has a fixed height. */}
-        <AppText variant="cardTitle" color="white" maxFontSizeMultiplier={1.3}>
+        <AppText
+          variant="cardTitle"
+          color="white"
+          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+        >
           {number}
         </AppText>
       </View>

@@ -1,7 +1,7 @@
 import { t } from '../../i18n';
 import { findCard, type CardStep } from '../../models/card';
 import type { GuideReference } from '../../models/guide';
-import { splitLeadingAction } from '../../models/sectionBody';
+import { splitLeadSentence } from '../../models/sectionBody';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useCards } from '../../stores/cardStore';
 import { Button } from '../common/Button';
@@ -13,7 +13,7 @@ import { Schematic } from './Schematic';
 export function StepContent({ step }: { step: CardStep }) {
   const navigation = useAppNavigation();
   const cards = useCards();
-  const { actionSpans, detailSpans } = splitLeadingAction(step.spans);
+  const { leadSpans, detailSpans } = splitLeadSentence(step.spans);
   const openLink = (link: GuideReference) => {
     const card = findCard(cards, link);
     if (card) {
@@ -33,11 +33,7 @@ export function StepContent({ step }: { step: CardStep }) {
           />
         </Card>
       )}
-      <StyledSpans
-        spans={actionSpans}
-        variant="pageHeading"
-        onOpenLink={openLink}
-      />
+      <StyledSpans spans={leadSpans} variant="lead" onOpenLink={openLink} />
       {detailSpans.length > 0 && (
         <StyledSpans spans={detailSpans} onOpenLink={openLink} />
       )}

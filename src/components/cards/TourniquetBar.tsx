@@ -1,14 +1,13 @@
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { format } from 'date-fns/format';
-import { useState } from 'react';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { t } from '../../i18n';
 import { useCoreServices } from '../../stores/appStore';
 import { useTourniquetTime } from '../../stores/cardStore';
 import { showToastOnFailure } from '../../stores/toastStore';
 import { Button } from '../common/Button';
-import { Dialog } from '../common/Dialog';
 import { IconButton } from '../common/IconButton';
+import { useConfirmation } from '../common/useConfirmation';
 import { ToolStatus } from './ToolStatus';
 
 /** Exact to the minute, because "1 hour ago" would understate 1 h 55 min. */
@@ -28,7 +27,13 @@ export function TourniquetBar() {
   const { tourniquet } = useCoreServices();
   const appliedAt = useTourniquetTime();
   const now = useCurrentTime();
-  const [isConfirmingClear, setIsConfirmingClear] = useState(false);
+  const { dialog, requestConfirmation } = useConfirmation({
+    icon: 'timer',
+    title: t('cards.tourniquet.clearTitle'),
+    message: t('cards.tourniquet.clearMessage'),
+    confirmLabel: t('cards.tourniquet.confirmClear'),
+    onConfirm: () => showToastOnFailure(tourniquet.clearTime()),
+  });
   if (appliedAt === null) {
     return (
       <Button
@@ -40,10 +45,6 @@ export function TourniquetBar() {
     );
   }
 
-  const clearTime = () => {
-    setIsConfirmingClear(false);
-    showToastOnFailure(tourniquet.clearTime());
-  };
   return (
     <>
       <ToolStatus
@@ -55,26 +56,11 @@ export function TourniquetBar() {
           <IconButton
             icon="delete-outline"
             label={t('cards.tourniquet.clear')}
-            onPress={() => setIsConfirmingClear(true)}
+            onPress={requestConfirmation}
           />
         }
       />
-      {isConfirmingClear && (
-        <Dialog
-          icon="timer"
-          tone="danger"
-          title={t('cards.tourniquet.clearTitle')}
-          message={t('cards.tourniquet.clearMessage')}
-          actions={[
-            {
-              label: t('cards.tourniquet.confirmClear'),
-              variant: 'danger',
-              onPress: clearTime,
-            },
-          ]}
-          onDismiss={() => setIsConfirmingClear(false)}
-        />
-      )}
+      {dialog}
     </>
   );
 }

@@ -27,8 +27,7 @@ export function ActionCard({
   const { fontScale } = useWindowDimensions();
   return (
     <Touchable
-      label={title}
-      accessibilityHint={description}
+      label={[title, description].filter(Boolean).join(', ')}
       onPress={onPress}
       style={[
         styles.card,
@@ -64,8 +63,9 @@ const useStyles = createStyles(({ colors }) => ({
     flexGrow: 1,
     flexShrink: 1,
     minHeight: 88,
-    gap: SPACING.sm,
-    padding: SPACING.md,
+    gap: SPACING.xs,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: 11,
     borderRadius: RADIUS.card,
   },
   icon: {

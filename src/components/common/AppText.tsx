@@ -1,5 +1,6 @@
 import { Text, type TextProps, type TextStyle } from 'react-native';
 import {
+  MAX_FONT_SIZE,
   TYPOGRAPHY,
   useTheme,
   type Colors,
@@ -37,6 +38,7 @@ export function AppText({
   const foregroundColor = useForegroundColor({ color, tone });
   return (
     <Text
+      maxFontSizeMultiplier={MAX_FONT_SIZE / TYPOGRAPHY[variant].fontSize}
       {...textProps}
       style={[
         TYPOGRAPHY[variant],

@@ -1,21 +1,21 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type TextProps } from 'react-native';
 import { RADIUS, SPACING, type Tone } from '../../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { useTintStyle } from './useTintStyle';
 
-interface BadgeProps {
+interface BadgeProps extends Pick<TextProps, 'maxFontSizeMultiplier'> {
   text: string;
   tone: Tone;
   icon?: IconName;
 }
 
-export function Badge({ text, tone, icon }: BadgeProps) {
+export function Badge({ text, tone, icon, ...textProps }: BadgeProps) {
   return (
     <View style={styles.container}>
       <View style={[styles.badge, useTintStyle(tone)]}>
         {icon && <Icon name={icon} size={14} tone={tone} />}
-        <AppText variant="badge" tone={tone} style={styles.text}>
+        <AppText {...textProps} variant="badge" tone={tone} style={styles.text}>
           {text}
         </AppText>
       </View>

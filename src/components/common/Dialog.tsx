@@ -6,7 +6,7 @@ import { Button, type ButtonProps } from './Button';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
 
-interface DialogProps {
+export interface DialogProps {
   title: string;
   message: string;
   icon: IconName;

@@ -1,5 +1,6 @@
 import { Children, isValidElement, type PropsWithChildren } from 'react';
 import { View } from 'react-native';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { t } from '../../i18n';
 import { createStyles, SPACING } from '../../theme';
 import { AppText } from './AppText';
@@ -12,28 +13,28 @@ export function Figure({ title, value }: { title: string; value: string }) {
       role="group"
       aria-label={t('common.figureLabel', { title, value })}
     >
-      <AppText variant="heading" align="center">
-        {value}
-      </AppText>
       <AppText variant="badge" color="mutedText" align="center">
         {title}
+      </AppText>
+      <AppText variant="heading" align="center">
+        {value}
       </AppText>
     </View>
   );
 }
 
-/** Equal columns split by hairlines. */
+/** Equal columns split by hairlines, or rows with large text. */
 export function FigureCard({ children }: PropsWithChildren) {
   const styles = useStyles();
+  const isStacked = useIsLargeText();
+  const cellStyle = isStacked ? styles.row : styles.column;
+  const dividerStyle = isStacked ? styles.rowDivider : styles.columnDivider;
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, !isStacked && styles.columns]}>
       {Children.toArray(children)
         .filter(isValidElement)
         .map((figure, index) => (
-          <View
-            key={figure.key}
-            style={[styles.column, index > 0 && styles.divider]}
-          >
+          <View key={figure.key} style={[cellStyle, index > 0 && dividerStyle]}>
             {figure}
           </View>
         ))}
@@ -42,12 +43,10 @@ export function FigureCard({ children }: PropsWithChildren) {
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  card: {
-    flexDirection: 'row',
-    gap: 0,
-    paddingHorizontal: 0,
-    paddingVertical: SPACING.md,
-  },
-  column: { flex: 1 },
-  divider: { borderLeftWidth: 1, borderLeftColor: colors.border },
+  card: { gap: 0, padding: 0 },
+  columns: { flexDirection: 'row' },
+  column: { flex: 1, marginVertical: SPACING.sm },
+  columnDivider: { borderLeftWidth: 1, borderLeftColor: colors.border },
+  row: { paddingVertical: SPACING.sm },
+  rowDivider: { borderTopWidth: 1, borderTopColor: colors.border },
 }));

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { RADIUS, type Tone } from '../../theme';
 import { Icon, type IconName } from './Icon';
 import { useTintStyle } from './useTintStyle';
@@ -10,18 +11,24 @@ interface IconTileProps {
   shape?: 'square' | 'circle';
 }
 
+/** Decorative, so it gives its space to large text. */
 export function IconTile({
   icon,
   tone = 'info',
   size = 38,
   shape = 'square',
 }: IconTileProps) {
+  const tintStyle = useTintStyle(tone);
+  const isLargeText = useIsLargeText();
+  if (isLargeText) {
+    return null;
+  }
   return (
     <View
       style={[
         styles.base,
         styles[shape],
-        useTintStyle(tone),
+        tintStyle,
         { width: size, height: size },
       ]}
     >

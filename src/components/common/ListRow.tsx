@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, Switch, View } from 'react-native';
+import { Pressable, StyleSheet, Switch, View } from 'react-native';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { SPACING, useTheme, type Tone } from '../../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -17,8 +18,8 @@ interface ListRowProps extends RowContentProps {
   value?: string;
   /** Replaces the chevron. */
   accessory?: ReactNode;
-  /** Defaults to the title, value and description. */
-  label?: string;
+  /** Spoken before the row's text, when that does not say what a press does. */
+  actionLabel?: string;
   onPress?(): void;
 }
 
@@ -29,30 +30,32 @@ export function ListRow({
   tone,
   value,
   accessory,
-  label,
+  actionLabel,
   onPress,
 }: ListRowProps) {
+  const isLargeText = useIsLargeText();
   const content = (
     <>
       {icon && <IconTile icon={icon} tone={tone} />}
-      <View style={styles.text}>
-        <AppText variant="cardTitle">{title}</AppText>
-        {description ? (
-          <AppText variant="secondary" color="mutedText">
-            {description}
+      <View style={[styles.text, !isLargeText && styles.columns]}>
+        <View style={!isLargeText && styles.text}>
+          <AppText variant="cardTitle">{title}</AppText>
+          {description ? (
+            <AppText variant="secondary" color="mutedText">
+              {description}
+            </AppText>
+          ) : null}
+        </View>
+        {value ? (
+          <AppText
+            variant="label"
+            color="mutedText"
+            style={!isLargeText && styles.value}
+          >
+            {value}
           </AppText>
         ) : null}
       </View>
-      {value ? (
-        <AppText
-          variant="label"
-          color="mutedText"
-          align="right"
-          style={styles.value}
-        >
-          {value}
-        </AppText>
-      ) : null}
       {accessory ??
         (onPress && <Icon name="chevron-right" color="mutedText" />)}
     </>
@@ -62,7 +65,9 @@ export function ListRow({
   }
   return (
     <Touchable
-      label={label ?? [title, value, description].filter(Boolean).join(', ')}
+      label={[actionLabel, title, description, value]
+        .filter(Boolean)
+        .join(', ')}
       onPress={onPress}
       style={styles.row}
     >
@@ -76,22 +81,24 @@ interface SwitchRowProps extends RowContentProps {
   onChange(isOn: boolean): void;
 }
 
+/** The whole row toggles the switch, which is the only control that a screen reader finds. */
 export function SwitchRow({ isOn, onChange, ...contentProps }: SwitchRowProps) {
   const { colors } = useTheme();
   return (
-    <ListRow
-      {...contentProps}
-      accessory={
-        <Switch
-          aria-label={contentProps.title}
-          value={isOn}
-          onValueChange={onChange}
-          hitSlop={SPACING.md}
-          trackColor={{ false: colors.controlBorder, true: colors.primary }}
-          thumbColor={colors.white}
-        />
-      }
-    />
+    <Pressable accessible={false} tabIndex={-1} onPress={() => onChange(!isOn)}>
+      <ListRow
+        {...contentProps}
+        accessory={
+          <Switch
+            aria-label={contentProps.title}
+            value={isOn}
+            onValueChange={onChange}
+            trackColor={{ false: colors.controlBorder, true: colors.primary }}
+            thumbColor={colors.white}
+          />
+        }
+      />
+    </Pressable>
   );
 }
 
@@ -105,5 +112,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.md,
   },
   text: { flex: 1 },
-  value: { maxWidth: '40%' },
+  columns: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  value: { maxWidth: '40%', textAlign: 'right' },
 });

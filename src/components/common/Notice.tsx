@@ -21,7 +21,7 @@ export function Notice({
   action,
 }: NoticeProps) {
   return (
-    <View style={[styles.notice, useTintStyle(tone)]} aria-live="polite">
+    <View style={[styles.notice, useTintStyle(tone)]}>
       <View style={styles.row}>
         <Icon name={icon} size={20} tone={tone} />
         <View style={styles.text}>

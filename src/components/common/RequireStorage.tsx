@@ -7,6 +7,7 @@ import {
   useIsStorageOpen,
 } from '../../stores/appStore';
 import { SPACING } from '../../theme';
+import { EmergencyCardGrid } from '../cards/EmergencyCardGrid';
 import { EmergencyCallButton } from './EmergencyCallButton';
 import { LoadingState } from './LoadingState';
 import { Notice } from './Notice';
@@ -66,6 +67,7 @@ export function RequireStorage({ children }: PropsWithChildren) {
     <Screen>
       {hasFailed ? <StorageFailureNotice /> : <LoadingState />}
       <EmergencyCallButton />
+      {hasFailed && <EmergencyCardGrid />}
     </Screen>
   );
 }

@@ -1,5 +1,7 @@
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { t } from '../../i18n';
 import {
   CONTROL_HEIGHT,
   createStyles,
@@ -27,6 +29,7 @@ export function TextField({
 }: TextFieldProps) {
   const styles = useStyles();
   const { colors } = useTheme();
+  const searchPlaceholder = useIsLargeText() ? t('common.search') : label;
   useAnnouncement(error);
   return (
     <View style={styles.field}>
@@ -34,7 +37,7 @@ export function TextField({
       <View style={styles.inputFrame}>
         <TextInput
           aria-label={label}
-          placeholder={isSearch ? label : undefined}
+          placeholder={isSearch ? searchPlaceholder : undefined}
           placeholderTextColor={colors.mutedText}
           enterKeyHint={isSearch ? 'search' : undefined}
           {...inputProps}

@@ -14,6 +14,7 @@ import { Touchable } from '../common/Touchable';
 import { PackActions, useInstallLabel } from './PackActions';
 import {
   describePackState,
+  listPackFacts,
   PACK_STATE_TONES,
   PackSummary,
 } from './PackSummary';
@@ -27,7 +28,11 @@ function PackCardView({ pack }: { pack: KnowledgePack }) {
     <Card stripe={PACK_STATE_TONES[pack.state]} style={styles.card}>
       <View>
         <Touchable
-          label={`${pack.title}, ${describePackState(pack)}`}
+          label={[
+            pack.title,
+            describePackState(pack),
+            ...listPackFacts(pack),
+          ].join(', ')}
           onPress={() => navigation.navigate('PackDetail', { packId: pack.id })}
         >
           <PackSummary pack={pack} titleInset={MIN_TOUCH_SIZE} />

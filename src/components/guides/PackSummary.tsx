@@ -47,6 +47,17 @@ export function describePackState({
     : t(`guides.state.${state}`);
 }
 
+export function listPackFacts(pack: KnowledgePack): string[] {
+  return [
+    t('guides.basedOn', { authority: pack.authority }),
+    t('guides.packFacts', {
+      count: pack.guides.length,
+      size: formatBytes(pack.sizeBytes),
+      version: pack.version,
+    }),
+  ];
+}
+
 interface PackSummaryProps {
   pack: KnowledgePack;
   /** Space kept free at the end of the title row. */
@@ -67,16 +78,11 @@ export function PackSummary({ pack, titleInset }: PackSummaryProps) {
         </View>
       </View>
       <View>
-        <AppText variant="caption" color="mutedText">
-          {t('guides.basedOn', { authority: pack.authority })}
-        </AppText>
-        <AppText variant="caption" color="mutedText">
-          {t('guides.packFacts', {
-            count: pack.guides.length,
-            size: formatBytes(pack.sizeBytes),
-            version: pack.version,
-          })}
-        </AppText>
+        {listPackFacts(pack).map(fact => (
+          <AppText key={fact} variant="caption" color="mutedText">
+            {fact}
+          </AppText>
+        ))}
       </View>
     </View>
   );

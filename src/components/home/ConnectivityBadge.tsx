@@ -1,15 +1,20 @@
 import { StyleSheet, View } from 'react-native';
 import { t } from '../../i18n';
 import { useIsOnline } from '../../stores/networkStore';
-import { SPACING } from '../../theme';
+import { MAX_HEADER_FONT_SCALE, SPACING } from '../../theme';
 import { Badge } from '../common/Badge';
 
 export function ConnectivityBadge() {
   const isOnline = useIsOnline();
   return (
-    <View aria-live="polite" style={styles.container}>
+    <View style={styles.container}>
       {!isOnline && (
-        <Badge tone="warning" icon="cloud-off" text={t('home.offline')} />
+        <Badge
+          tone="warning"
+          icon="cloud-off"
+          text={t('home.offline')}
+          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+        />
       )}
     </View>
   );

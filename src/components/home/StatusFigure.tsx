@@ -26,11 +26,11 @@ export function StatusFigure({
       onPress={onPress}
       style={styles.figure}
     >
-      <AppText variant="heading" tone={tone} align="center">
-        {value}
-      </AppText>
       <AppText variant="badge" color="mutedText" align="center">
         {title}
+      </AppText>
+      <AppText variant="heading" tone={tone} align="center">
+        {value}
       </AppText>
       {detail ? (
         <AppText variant="caption" color="mutedText" align="center">

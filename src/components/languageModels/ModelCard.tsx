@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { t } from '../../i18n';
 import { formatBytes } from '../../i18n/format';
@@ -11,9 +10,9 @@ import { Badge } from '../common/Badge';
 import type { ButtonProps } from '../common/Button';
 import { ButtonRow } from '../common/ButtonRow';
 import { Card } from '../common/Card';
-import { Dialog } from '../common/Dialog';
 import { IconTile } from '../common/IconTile';
 import { Notice } from '../common/Notice';
+import { useConfirmation } from '../common/useConfirmation';
 import { DownloadProgress } from '../downloads/DownloadProgress';
 import {
   createTransferButtons,
@@ -83,14 +82,17 @@ function useModelButtons(
 export function ModelCard({ model }: { model: LanguageModel }) {
   const { role, name, state, failure, sizeBytes, storedBytes } = model;
   const { languageModels } = useServices();
-  const [isConfirming, setIsConfirming] = useState(false);
-  const buttons = useModelButtons(model, () => setIsConfirming(true));
   const title = t(`languageModels.roles.${role}.title`);
   const size = formatBytes(sizeBytes);
-  const deleteModel = () => {
-    setIsConfirming(false);
-    showToastOnFailure(languageModels.deleteModel(role));
-  };
+  const { dialog, requestConfirmation } = useConfirmation({
+    icon: 'delete-outline',
+    title: t('languageModels.deleteTitle'),
+    message: t('languageModels.deleteMessage', { size }),
+    confirmLabel: t('languageModels.deleteConfirm'),
+    onConfirm: () => showToastOnFailure(languageModels.deleteModel(role)),
+  });
+  const buttons = useModelButtons(model, requestConfirmation);
+
   return (
     <Card stripe={STATE_TONES[state]}>
       <View style={styles.header}>
@@ -118,22 +120,7 @@ export function ModelCard({ model }: { model: LanguageModel }) {
         <Notice message={t('languageModels.loadFailedMessage')} />
       )}
       <ButtonRow buttons={buttons} subject={title} />
-      {isConfirming && (
-        <Dialog
-          icon="delete-outline"
-          tone="danger"
-          title={t('languageModels.deleteTitle')}
-          message={t('languageModels.deleteMessage', { size })}
-          actions={[
-            {
-              label: t('languageModels.deleteConfirm'),
-              variant: 'danger',
-              onPress: deleteModel,
-            },
-          ]}
-          onDismiss={() => setIsConfirming(false)}
-        />
-      )}
+      {dialog}
     </Card>
   );
 }

@@ -11,6 +11,8 @@ import { AppText } from '../common/AppText';
 import { IconButton } from '../common/IconButton';
 import type { MapCamera } from './useMapCamera';
 
+const MIN_HEIGHT_FOR_BUTTON_COLUMN = 260;
+
 interface MapCanvasProps extends MapMarkerProps, PropsWithChildren {
   mapCamera: MapCamera;
   tileSourceName: TileSourceName;
@@ -46,7 +48,7 @@ export function MapCanvas({
 
   return (
     <View style={styles.canvas} onLayout={updateSize}>
-      <View style={styles.map}>
+      <View testID="map" style={styles.map}>
         {size && (
           <MapView
             {...markerProps}
@@ -59,7 +61,14 @@ export function MapCanvas({
         )}
       </View>
       {children}
-      <View style={styles.buttons}>
+      <View
+        style={[
+          styles.buttons,
+          size &&
+            size.height < MIN_HEIGHT_FOR_BUTTON_COLUMN &&
+            styles.buttonRow,
+        ]}
+      >
         <IconButton
           icon="add"
           label={t('map.zoomIn')}
@@ -104,6 +113,7 @@ const useStyles = createStyles(({ colors }) => ({
     bottom: SPACING.md,
     gap: SPACING.sm,
   },
+  buttonRow: { flexDirection: 'row', bottom: SPACING.xl },
   attribution: {
     position: 'absolute',
     left: 0,

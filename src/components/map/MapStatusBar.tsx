@@ -1,4 +1,3 @@
-import { StyleSheet } from 'react-native';
 import { t } from '../../i18n';
 import { formatRegionStatus } from '../../i18n/formatRegion';
 import type { Coordinates } from '../../models/location';
@@ -9,34 +8,7 @@ import {
   useEnablePermission,
   usePermissionStatus,
 } from '../../stores/permissionStore';
-import { SPACING, type Tone } from '../../theme';
-import { AppText } from '../common/AppText';
-import { Icon, type IconName } from '../common/Icon';
-import { Touchable } from '../common/Touchable';
-import { useTintStyle } from '../common/useTintStyle';
-
-interface StatusRowProps {
-  icon: IconName;
-  message: string;
-  tone?: Tone;
-  onPress(): void;
-}
-
-function StatusRow({ icon, message, tone = 'info', onPress }: StatusRowProps) {
-  return (
-    <Touchable
-      label={message}
-      onPress={onPress}
-      style={[styles.row, useTintStyle(tone)]}
-    >
-      <Icon name={icon} size={20} tone={tone} />
-      <AppText variant="label" tone={tone} style={styles.message}>
-        {message}
-      </AppText>
-      <Icon name="chevron-right" tone={tone} />
-    </Touchable>
-  );
-}
+import { Banner } from '../common/Banner';
 
 /** One line, for the most important reason that the map is incomplete. */
 export function MapStatusBar({ mapCenter }: { mapCenter: Coordinates }) {
@@ -55,10 +27,10 @@ export function MapStatusBar({ mapCenter }: { mapCenter: Coordinates }) {
       { name },
     );
     return (
-      <StatusRow
+      <Banner
         icon="error-outline"
         tone="danger"
-        message={message}
+        title={message}
         onPress={openRegions}
       />
     );
@@ -73,24 +45,30 @@ export function MapStatusBar({ mapCenter }: { mapCenter: Coordinates }) {
         ? t('regions.pause.lowBattery')
         : t('map.regionStatus', { name: incompleteRegion.name, status });
     return (
-      <StatusRow icon="download" message={message} onPress={openRegions} />
+      <Banner
+        icon="download"
+        tone="info"
+        title={message}
+        onPress={openRegions}
+      />
     );
   }
   if (locationStatus && locationStatus !== 'granted') {
     return (
-      <StatusRow
+      <Banner
         icon="location-off"
         tone="warning"
-        message={t('map.locationOff')}
+        title={t('map.locationOff')}
         onPress={() => enablePermission('location')}
       />
     );
   }
   if (!regions.some(region => containsPosition(region.bbox, mapCenter))) {
     return (
-      <StatusRow
+      <Banner
         icon="download"
-        message={t('map.outsideRegions')}
+        tone="info"
+        title={t('map.outsideRegions')}
         onPress={() =>
           navigation.navigate('RegionPicker', { center: mapCenter })
         }
@@ -98,21 +76,11 @@ export function MapStatusBar({ mapCenter }: { mapCenter: Coordinates }) {
     );
   }
   return hasTileSource ? null : (
-    <StatusRow
+    <Banner
       icon="layers-clear"
-      message={t('map.noTileSource')}
+      tone="info"
+      title={t('map.noTileSource')}
       onPress={openRegions}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.sm,
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.xs,
-  },
-  message: { flex: 1 },
-});

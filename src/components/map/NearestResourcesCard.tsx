@@ -97,9 +97,10 @@ export function NearestResourcesCard() {
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center' },
+  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
   title: {
     flex: 1,
+    minWidth: '60%',
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
   },

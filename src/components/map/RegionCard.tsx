@@ -1,10 +1,8 @@
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { t } from '../../i18n';
 import { formatBytes, formatRelativeTime } from '../../i18n/format';
-import { formatRegionStatus, formatTileCount } from '../../i18n/formatRegion';
+import { formatRegionStatus } from '../../i18n/formatRegion';
 import { isRegionPending, type MapRegion } from '../../models/mapRegion';
 import { useRegionStore, useResourceStore } from '../../stores/mapStore';
 import { SPACING, type Tone } from '../../theme';
@@ -57,12 +55,7 @@ export function RegionCard({ region }: { region: MapRegion }) {
   const isPending = isRegionPending(region);
   const tone = getRegionTone(region);
   const status = formatRegionStatus(region, pauseReason);
-  const [initialState] = useState(region.state);
-  useAnnouncement(
-    !isPending && region.state !== initialState
-      ? t('map.regionStatus', { name, status })
-      : null,
-  );
+
   return (
     <Card stripe={tone}>
       <View style={styles.header}>
@@ -81,11 +74,7 @@ export function RegionCard({ region }: { region: MapRegion }) {
               completedTileCount < tileCount
                 ? 'regions.tileProgress'
                 : 'regions.tileSummary',
-              {
-                completedCount: formatTileCount(completedTileCount),
-                tileCount: formatTileCount(tileCount),
-                size: formatBytes(region.sizeBytes),
-              },
+              { size: formatBytes(region.sizeBytes) },
             )}
           </AppText>
         )}

@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import { ScrollView, View } from 'react-native';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { t } from '../../i18n';
 import type { Coordinates } from '../../models/location';
 import {
@@ -43,6 +44,10 @@ export function ResourceMap({
   const index = useResourceStore(state => state.index);
   const hasRegions = useRegionStore(state => state.regions.length > 0);
   const sosPinProps = useSosPins();
+  const isLargeText = useIsLargeText();
+  // The prompt takes up to half of the screen, so the one-line status replaces it when space matters.
+  const isPromptVisible =
+    !hasRegions && !isLargeText && sosPinProps.sosPins.length === 0;
   const { camera, viewport, moveCamera } = mapCamera;
   const { center, zoom } = viewport ?? camera;
 
@@ -74,7 +79,7 @@ export function ResourceMap({
 
   return (
     <>
-      {!hasRegions && (
+      {isPromptVisible && (
         <ScrollView
           style={styles.prompt}
           contentContainerStyle={styles.promptContent}
@@ -94,7 +99,7 @@ export function ResourceMap({
         onPressPin={handlePinPress}
         {...sosPinProps}
       >
-        {hasRegions && (
+        {!isPromptVisible && (
           <View style={styles.statusBar}>
             <MapStatusBar mapCenter={center} />
           </View>

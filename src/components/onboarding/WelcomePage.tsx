@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar, View } from 'react-native';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { t } from '../../i18n';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { createStyles } from '../../theme';
@@ -13,10 +14,22 @@ export function WelcomePage({ onContinue }: { onContinue(): void }) {
   const styles = useStyles();
   const navigation = useAppNavigation();
   const isFocused = useIsFocused();
+  // Large text moves the introduction below the buttons, which it would push off the screen.
+  const isLargeText = useIsLargeText();
+  const introduction = (
+    <>
+      <AppText color="white" align="center">
+        {t('onboarding.offline')}
+      </AppText>
+      <AppText color="white" align="center">
+        {t('onboarding.privacy')}
+      </AppText>
+    </>
+  );
   return (
     <View style={styles.page}>
       {isFocused && <StatusBar barStyle="light-content" />}
-      <BrandBackground />
+      {!isLargeText && <BrandBackground />}
       <OnboardingPage
         footer={
           <>
@@ -33,22 +46,18 @@ export function WelcomePage({ onContinue }: { onContinue(): void }) {
               label={t('onboarding.start')}
               onPress={onContinue}
             />
+            {isLargeText && introduction}
           </>
         }
       >
-        <Logo size={120} />
+        <Logo size={isLargeText ? 64 : 120} />
         <AppText variant="title" role="heading" color="white">
           {t('common.appName')}
         </AppText>
         <AppText variant="section" color="white" align="center">
           {t('onboarding.tagline')}
         </AppText>
-        <AppText color="white" align="center">
-          {t('onboarding.offline')}
-        </AppText>
-        <AppText color="white" align="center">
-          {t('onboarding.privacy')}
-        </AppText>
+        {!isLargeText && introduction}
       </OnboardingPage>
     </View>
   );

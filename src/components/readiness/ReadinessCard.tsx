@@ -62,7 +62,7 @@ function ReadinessSummary() {
         <AppText variant="cardTitle" role="heading">
           {t('readiness.title')}
         </AppText>
-        <AppText variant="secondary" color="mutedText" aria-live="polite">
+        <AppText variant="secondary" color="mutedText">
           {t('readiness.summary', { readyCount, totalCount: checks.length })}
         </AppText>
       </View>

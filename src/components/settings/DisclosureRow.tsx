@@ -54,5 +54,5 @@ export function DisclosureRow({
 const styles = StyleSheet.create({
   row: { gap: SPACING.sm, padding: SPACING.lg },
   cell: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
-  value: { flexGrow: 1, flexShrink: 1 },
+  value: { flexGrow: 1, flexShrink: 1, maxWidth: '100%' },
 });

@@ -1,4 +1,5 @@
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { announceMessage } from '../../hooks/useAnnouncement';
 import { t } from '../../i18n';
 import { useSetting, useUpdateSettings } from '../../stores/settingsStore';
 import { SPACING } from '../../theme';
@@ -12,7 +13,7 @@ export function LowBatteryRow() {
   const handleChange = (isLowBatteryMode: boolean) => {
     updateSettings({ isLowBatteryMode });
     if (isLowBatteryMode) {
-      AccessibilityInfo.announceForAccessibility(effects);
+      announceMessage(effects);
     }
   };
   return (

@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import { useLiveFix } from '../../hooks/useLiveFix';
 import { t } from '../../i18n';
 import { formatCompassPoint, formatDistance } from '../../i18n/formatGeography';
+import { formatStalePosition } from '../../i18n/formatSos';
 import { getBearingDegrees, getDistanceMeters } from '../../models/geometry';
 import type { Coordinates, LocationFix } from '../../models/location';
 import {
@@ -21,9 +22,15 @@ interface DirectionProps {
   fix: LocationFix;
   target: Coordinates;
   targetAccuracyMeters: number;
+  staleWarning: string | null;
 }
 
-function Direction({ fix, target, targetAccuracyMeters }: DirectionProps) {
+function Direction({
+  fix,
+  target,
+  targetAccuracyMeters,
+  staleWarning,
+}: DirectionProps) {
   const units = useSetting('units');
   const headingDegrees = useTrueHeading(fix);
   const distanceMeters = getDistanceMeters(fix, target);
@@ -53,6 +60,11 @@ function Direction({ fix, target, targetAccuracyMeters }: DirectionProps) {
               })
             : t('sos.incoming.veryClose')}
         </AppText>
+        {staleWarning && (
+          <AppText variant="cardTitle" tone="warning" align="center">
+            {staleWarning}
+          </AppText>
+        )}
         {hasBearing && (
           <AppText variant="secondary" color="mutedText" align="center">
             {t(
@@ -98,6 +110,7 @@ export function DirectionCard({ sos, now }: { sos: IncomingSos; now: number }) {
       fix={fix}
       target={target}
       targetAccuracyMeters={sos.accuracyMeters ?? 0}
+      staleWarning={formatStalePosition(sos, now)}
     />
   );
 }

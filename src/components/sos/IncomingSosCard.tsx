@@ -4,6 +4,7 @@ import { t } from '../../i18n';
 import {
   formatSosLocation,
   formatSosSummary,
+  formatStalePosition,
   formatTimeAndAge,
 } from '../../i18n/formatSos';
 import { selectOrigin, type IncomingSos } from '../../models/sos';
@@ -28,19 +29,31 @@ export function IncomingSosCard({
   const units = useSetting('units');
   const sosState = getIncomingState(sos);
   const heading = t(`sos.incoming.headings.${sosState}`);
+  const isActive = sosState === 'active';
+  const staleWarning = formatStalePosition(sos, now);
+  const summary = isActive
+    ? [heading, formatSosSummary(sos, fix, units, now)]
+    : [
+        !sos.isVerified && t('sos.incoming.unverified'),
+        t(`sos.types.${sos.type}`),
+        heading,
+      ];
   const time = formatTimeAndAge(sos.sentAt, now);
   return (
     <Touchable
-      label={[heading, formatSosSummary(sos, fix, units), sos.note, time]
-        .filter(Boolean)
-        .join(', ')}
+      label={[...summary, sos.note, time].filter(Boolean).join(', ')}
       onPress={() => navigation.navigate('IncomingSos', { id: sos.id })}
     >
       <Card stripe={INCOMING_TONES[sosState]} style={styles.card}>
         <IncomingSosBadges sos={sos} />
         <AppText variant="section">
-          {sosState === 'active' ? formatSosLocation(sos, fix, units) : heading}
+          {isActive ? formatSosLocation(sos, fix, units) : heading}
         </AppText>
+        {isActive && staleWarning && (
+          <AppText variant="label" tone="warning">
+            {staleWarning}
+          </AppText>
+        )}
         {sos.note ? <AppText>{sos.note}</AppText> : null}
         <AppText variant="secondary" color="mutedText">
           {time}

@@ -15,7 +15,8 @@ import {
 export function IncomingSosHeader({ sos }: { sos: IncomingSos }) {
   const state = getIncomingState(sos);
   const heading = t(`sos.incoming.headings.${state}`);
-  useAnnouncement(heading);
+  // StatusAnnouncer announces an active SOS.
+  useAnnouncement(state === 'active' ? null : heading);
   return (
     <View style={styles.header}>
       <IconTile

@@ -44,9 +44,7 @@ export function OutgoingFacts({ sos }: { sos: OutgoingSos }) {
         tone="danger"
         title={typeName}
         description={sos.note ?? t('sos.details.edit')}
-        label={[t('sos.details.edit'), typeName, sos.note]
-          .filter(Boolean)
-          .join(', ')}
+        actionLabel={sos.note ? t('sos.details.edit') : undefined}
         onPress={() => navigation.navigate('SosDetails')}
       />
       <ListRow

@@ -11,7 +11,8 @@ export function PhonesNearbyFigure() {
   return (
     <StatusFigure
       title={t('sos.nearby.title')}
-      value={isOff ? t('sos.nearby.off') : String(peerCount)}
+      value={isOff ? t('sos.nearby.unknownCount') : String(peerCount)}
+      detail={t(isOff ? 'sos.nearby.off' : 'sos.nearby.inRange')}
       tone={isOff ? 'warning' : 'info'}
       onPress={() => navigation.navigate('NearbySos')}
     />

@@ -33,7 +33,8 @@ function OutgoingBanner() {
 function IncomingBanner() {
   const navigation = useAppNavigation();
   const fix = useLocationStore(state => state.fix);
-  const origin = selectOrigin(fix, useCurrentTime());
+  const now = useCurrentTime();
+  const origin = selectOrigin(fix, now);
   const units = useSetting('units');
   const messages = useIncomingSos().filter(
     sos => !sos.isDismissed && !sos.isExpired,
@@ -52,7 +53,7 @@ function IncomingBanner() {
       icon="sos"
       tone="danger"
       title={t('sos.incoming.alarm', { count: activeCount })}
-      detail={formatSosSummary(firstMessage, origin, units)}
+      detail={formatSosSummary(firstMessage, origin, units, now)}
       onPress={openMessages}
     />
   ) : (
@@ -68,7 +69,7 @@ function IncomingBanner() {
 /** Keeps the user's own SOS and any incoming one a tap away. */
 export function SosBanners() {
   return (
-    <View aria-live="polite" style={styles.banners}>
+    <View style={styles.banners}>
       <IncomingBanner />
       <OutgoingBanner />
     </View>

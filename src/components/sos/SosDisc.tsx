@@ -14,19 +14,16 @@ import { createStyles, RADIUS, RAISED_SHADOW, useTheme } from '../../theme';
 import { AppText } from '../common/AppText';
 
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
-const MAX_DISC_DIAMETER = 240;
+const MAX_DIAMETER = 240;
 const RING_WIDTH = 6;
-const RING_GAP = 4;
+const RING_GAP = 2;
 
 /** The red disc, with a ring that fills during the hold. */
 export function SosDisc({ isHeld }: { isHeld: boolean }) {
   const styles = useStyles();
   const { danger } = useTheme().tones;
-  const discDiameter = Math.min(
-    MAX_DISC_DIAMETER,
-    useWindowDimensions().width / 2,
-  );
-  const size = discDiameter + 2 * (RING_GAP + RING_WIDTH);
+  const size = Math.min(MAX_DIAMETER, useWindowDimensions().width / 2);
+  const discDiameter = size - 2 * (RING_GAP + RING_WIDTH);
   const ring = {
     cx: size / 2,
     cy: size / 2,

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useRef } from 'react';
 import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
 import {
   GestureDetector,
@@ -9,8 +9,8 @@ import { useCoreServices } from '../../stores/appStore';
 import { useSosStore } from '../../stores/sosStore';
 import { RADIUS, SPACING, TYPOGRAPHY } from '../../theme';
 import { AppText } from '../common/AppText';
-import { Dialog } from '../common/Dialog';
 import { Touchable } from '../common/Touchable';
+import { useConfirmation } from '../common/useConfirmation';
 import { SosDisc } from './SosDisc';
 
 // A shaking hand must not end the hold.
@@ -50,8 +50,14 @@ function HoldInstruction({ secondsLeft }: { secondsLeft: number | null }) {
 export function SosHoldButton() {
   const { device, sos } = useCoreServices();
   const secondsLeft = useSosStore(state => state.holdSecondsLeft);
-  const [isConfirming, setIsConfirming] = useState(false);
   const touchEndTime = useRef(-Infinity);
+  const { dialog, requestConfirmation } = useConfirmation({
+    icon: 'sos',
+    title: t('sos.hold.confirmTitle'),
+    message: t('sos.hold.confirmMessage'),
+    confirmLabel: t('sos.hold.sendNow'),
+    onConfirm: () => sos.sendSos(),
+  });
   const handleTouchStart = () => {
     touchEndTime.current = Infinity;
     sos.beginHold();
@@ -72,19 +78,19 @@ export function SosHoldButton() {
   useEffect(() => () => sos.endHold(), [sos]);
 
   // A keyboard or switch cannot hold, so its press asks for confirmation instead.
-  const handlePress = () =>
-    setIsConfirming(
-      device.clock.getMonotonicTime() - touchEndTime.current >
-        TOUCH_PRESS_WINDOW_MS,
-    );
-  const sendSos = () => {
-    setIsConfirming(false);
-    sos.sendSos();
+  const handlePress = () => {
+    const timeSinceTouch =
+      device.clock.getMonotonicTime() - touchEndTime.current;
+    if (timeSinceTouch > TOUCH_PRESS_WINDOW_MS) {
+      requestConfirmation();
+    }
   };
   const handleAccessibilityAction = ({
     nativeEvent,
   }: AccessibilityActionEvent) =>
-    nativeEvent.actionName === 'sendSos' ? sendSos() : setIsConfirming(true);
+    nativeEvent.actionName === 'sendSos'
+      ? sos.sendSos()
+      : requestConfirmation();
 
   return (
     <View style={styles.container}>
@@ -95,29 +101,14 @@ export function SosHoldButton() {
           accessibilityHint={t('sos.hold.hint')}
           accessibilityActions={ACCESSIBILITY_ACTIONS}
           onAccessibilityAction={handleAccessibilityAction}
-          onAccessibilityTap={() => setIsConfirming(true)}
+          onAccessibilityTap={requestConfirmation}
           onPress={handlePress}
           style={styles.button}
         >
           <SosDisc isHeld={secondsLeft !== null} />
         </Touchable>
       </GestureDetector>
-      {isConfirming && (
-        <Dialog
-          icon="sos"
-          tone="danger"
-          title={t('sos.hold.confirmTitle')}
-          message={t('sos.hold.confirmMessage')}
-          actions={[
-            {
-              label: t('sos.hold.sendNow'),
-              variant: 'danger',
-              onPress: sendSos,
-            },
-          ]}
-          onDismiss={() => setIsConfirming(false)}
-        />
-      )}
+      {dialog}
     </View>
   );
 }

@@ -1,5 +1,4 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
 import {
   formatOutgoingDetail,
   formatOutgoingTitle,
@@ -18,7 +17,7 @@ export function SosStatusHeader({ sos }: { sos: OutgoingSos }) {
     useWindowDimensions().height < SHORT_WINDOW_HEIGHT ? 72 : 120;
   const title = formatOutgoingTitle(sos);
   const detail = formatOutgoingDetail(sos);
-  useAnnouncement(`${title}. ${detail}`);
+
   return (
     <View style={styles.header}>
       <IconTile

@@ -25,10 +25,6 @@ function CandidateRow({ candidate }: { candidate: Advertisement }) {
             })
       }
       value={t('stick.scan.pair')}
-      label={t('common.actionOn', {
-        action: t('stick.scan.pair'),
-        subject: name,
-      })}
       onPress={() => stickPairing.pairStick(candidate)}
     />
   );

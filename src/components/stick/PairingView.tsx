@@ -1,4 +1,5 @@
 import { useEffect } from 'react';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { t } from '../../i18n';
 import { useServices } from '../../stores/appStore';
 import { useBluetoothStatus } from '../../stores/sosStore';
@@ -21,6 +22,8 @@ export function PairingView() {
   const { stickPairing } = useServices();
   const { isPairing, failure } = usePairingState();
   const isBluetoothOn = useBluetoothStatus() === 'on';
+  const failureMessage = failure && t(`stick.pairing.failures.${failure}`);
+  useAnnouncement(isPairing ? t('stick.pairing.message') : failureMessage);
   useEffect(() => () => stickPairing.cancelPairing(), [stickPairing]);
 
   if (isPairing) {
@@ -43,12 +46,12 @@ export function PairingView() {
         {t('stick.intro.title')}
       </AppText>
       <AppText color="mutedText">{t('stick.intro.message')}</AppText>
-      {failure && (
+      {failureMessage && (
         <Notice
           tone="danger"
           icon="error-outline"
           title={t('stick.pairing.failedTitle')}
-          message={t(`stick.pairing.failures.${failure}`)}
+          message={failureMessage}
         />
       )}
       {isBluetoothOn ? <CandidateList /> : <BluetoothNotice />}

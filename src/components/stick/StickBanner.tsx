@@ -1,4 +1,3 @@
-import { View } from 'react-native';
 import { t } from '../../i18n';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useStickProblem } from '../../stores/stickStore';
@@ -7,17 +6,16 @@ import { Banner } from '../common/Banner';
 export function StickBanner() {
   const navigation = useAppNavigation();
   const problem = useStickProblem();
+  if (!problem) {
+    return null;
+  }
   return (
-    <View aria-live="polite">
-      {problem && (
-        <Banner
-          icon="watch-off"
-          tone="warning"
-          title={t(`stick.problems.${problem}.title`)}
-          detail={t(`stick.problems.${problem}.banner`)}
-          onPress={() => navigation.navigate('Stick')}
-        />
-      )}
-    </View>
+    <Banner
+      icon="watch-off"
+      tone="warning"
+      title={t(`stick.problems.${problem}.title`)}
+      detail={t(`stick.problems.${problem}.banner`)}
+      onPress={() => navigation.navigate('Stick')}
+    />
   );
 }

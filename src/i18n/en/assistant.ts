@@ -4,6 +4,7 @@ export const assistant = {
     'Describe it in your own words. Answers come from the guides on this phone.',
   questionLabel: 'Your question',
   questionPlaceholder: 'Type or speak',
+  shortQuestionPlaceholder: 'Ask',
   send: 'Send',
   tooLong: 'That is too long. Use {{limit}} characters or fewer.',
   noPacks: 'Install a knowledge pack first',

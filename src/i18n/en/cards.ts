@@ -31,7 +31,7 @@ export const cards = {
     cprChild: { name: 'CPR', qualifier: 'Child', signs: 'Age 1 to puberty' },
     cprInfant: {
       name: 'CPR',
-      qualifier: 'Baby under 1',
+      qualifier: 'Baby under\u00a01',
       signs: 'Under 1 year old',
     },
     chokingAdult: {
@@ -41,7 +41,7 @@ export const cards = {
     },
     chokingInfant: {
       name: 'Choking',
-      qualifier: 'Baby under 1',
+      qualifier: 'Baby under\u00a01',
       signs: 'Under 1, cannot cry or cough',
     },
     bleeding: {

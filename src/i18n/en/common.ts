@@ -4,6 +4,7 @@ export const common = {
   close: 'Close',
   delete: 'Delete',
   retry: 'Try again',
+  search: 'Search',
   loading: 'Loading',
   justNow: 'just now',
   kilobytes: '{{value}} kB',

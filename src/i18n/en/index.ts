@@ -1,5 +1,6 @@
 import { about } from './about';
 import { alerts } from './alerts';
+import { announcements } from './announcements';
 import { assistant } from './assistant';
 import { cards } from './cards';
 import { common } from './common';
@@ -27,6 +28,7 @@ import { wipe } from './wipe';
 export const english = {
   about,
   alerts,
+  announcements,
   assistant,
   cards,
   common,

@@ -1,5 +1,5 @@
 export const languageModels = {
-  title: 'Assistant models',
+  title: 'Language models',
   introduction:
     'Models run on this phone and need no signal once downloaded. The assistant gives the guides’ steps with or without them. Download on Wi-Fi if you can.',
   notConfigured:

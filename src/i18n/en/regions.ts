@@ -13,21 +13,21 @@ export const regions = {
   name: 'Name',
   download: 'Download',
   dimensions: '{{width}} by {{height}}',
-  estimate: '{{tileCount}} tiles, about {{size}}',
+  estimate: 'About {{size}}',
   placesOnly: 'Places only',
   usage: '{{regionCount}} of {{limit}} regions · {{size}} on this phone',
-  tileSummary: '{{tileCount}} tiles · {{size}}',
-  tileProgress: '{{completedCount}} of {{tileCount}} tiles · {{size}}',
-  blankTiles_one: 'The map server lacks 1 tile here, so that part is blank.',
+  tileSummary: 'Street map · {{size}}',
+  tileProgress: 'Street map · {{size}} so far',
+  blankTiles_one: '1 small part of this area has no map, so it is blank.',
   blankTiles_other:
-    'The map server lacks {{count}} tiles here, so those parts are blank.',
+    '{{count}} small parts of this area have no map, so they are blank.',
   placeSummary_one: '1 place · Last updated {{time}}',
   placeSummary_other: '{{count}} places · Last updated {{time}}',
   placesPending: 'Places are not downloaded yet.',
   show: 'Show',
   verify: 'Check',
   verifying: 'Checking',
-  verified: 'Every saved tile of “{{name}}” is intact.',
+  verified: 'The saved map of “{{name}}” is undamaged.',
   verifyFailed: 'The files could not be read. Try again.',
   update: 'Update',
   repair: 'Repair',
@@ -38,7 +38,7 @@ export const regions = {
   deleteMessage:
     'You will need signal to get its map and places again. Other regions stay whole.',
   status: {
-    queued: 'Queued',
+    queued: 'Waiting to start',
     ready: 'Ready',
     mapOnly: 'No places yet',
     failed: 'Failed',
@@ -56,7 +56,7 @@ export const regions = {
     tooManyRegions:
       'You can keep {{regionLimit}} regions. Delete one to add another.',
     tooManyTiles:
-      'A region can have up to {{tileLimit}} tiles. Zoom in or make the box smaller.',
+      'This area is too large: the limit is {{tileLimit}} map squares. Zoom in or make the box smaller.',
     diskFull: 'There is not enough free space on this phone for this area.',
   },
   failure: {

@@ -65,7 +65,7 @@ export const sos = {
     titles: {
       queued: 'SOS waiting to send',
       broadcasting: 'Sending SOS',
-      offering: '10 minutes have ended',
+      offering: 'SOS no longer repeating',
       expired: 'SOS has stopped',
       cancelled: 'SOS cancelled',
     },
@@ -83,13 +83,14 @@ export const sos = {
     searching:
       'It reaches phones with Holdfast within Bluetooth range. Call or text too, if you can.',
     offering:
-      'Your SOS is no longer repeated. Until it is an hour old, it still goes to each phone that comes near.',
+      'The 10 minutes of repeats have ended. For up to an hour, your SOS still goes to each phone that comes near.',
     unsaved:
       'This SOS could not be saved on your phone. Keep Holdfast open: if it closes, the SOS may stop and you may not be able to cancel it.',
     keepOpen: {
       android: 'You can lock the phone. Do not force Holdfast to stop.',
       ios: 'Keep this screen open: a locked iPhone is harder to find. Do not swipe Holdfast away.',
     },
+    open: 'View or cancel your SOS',
     sendAgain: 'Send again',
     peersReached: 'Phones reached',
     relays: 'Relays',
@@ -123,6 +124,7 @@ export const sos = {
   },
   incoming: {
     title: 'Incoming SOS',
+    alarm_zero: 'No SOS nearby is active now',
     alarm_one: 'SOS: someone nearby needs help',
     alarm_other: 'SOS: {{count}} calls for help nearby',
     headings: {
@@ -146,6 +148,7 @@ export const sos = {
     distanceAndDirection: '{{distance}} {{direction}}',
     bearing: 'To the {{direction}}, {{degrees}}°',
     distanceAway: '{{distance}} away',
+    stalePosition: 'Last known position, {{age}}',
     veryClose: 'Too close to give a direction. Call out and listen.',
     compassHint: 'Hold the phone flat and follow the arrow.',
     noCompassHint: 'No compass reading, so north is at the top.',
@@ -168,8 +171,10 @@ export const sos = {
     missingMessage: 'An SOS is removed from this phone within a day.',
   },
   nearby: {
-    title: 'Phones nearby',
-    off: 'Off',
+    title: 'Phones',
+    inRange: 'Nearby',
+    unknownCount: '?',
+    off: 'Bluetooth off',
     connected_zero: 'No phones connected',
     connected_one: '{{count}} phone connected',
     connected_other: '{{count}} phones connected',

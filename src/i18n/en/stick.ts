@@ -38,8 +38,7 @@ export const stick = {
   },
   intro: {
     title: 'Pair a stick',
-    message:
-      'The stick is an optional Bangle.js 2 watch with Holdfast’s firmware.',
+    message: 'The stick is an optional Bangle.js 2 watch that runs Holdfast.',
     features: 'What it adds',
     sos: {
       title: 'SOS from your wrist',

@@ -5,9 +5,9 @@ export const storage = {
     'Some saved data could not be read. Things may be missing here.',
   failure: {
     keystoreUnavailable:
-      'The phone would not release the key. Unlock it and try again. Nothing was deleted.',
+      'It is still locked. Unlock your phone and try again. Nothing was deleted.',
     keyMissing:
-      'Its key is no longer on this phone. Try again, or wipe all data in Settings to start afresh.',
+      'This phone can no longer unlock it. Try again, or wipe all data in Settings to start afresh.',
     databaseUnreadable:
       'The data could not be read and may be damaged. Try again, or wipe all data in Settings to start afresh.',
     databaseDamaged:

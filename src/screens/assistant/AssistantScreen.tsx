@@ -1,7 +1,6 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
 import { useStore } from 'zustand';
 import { EmptyChat } from '../../components/assistant/EmptyChat';
 import { getSpokenText } from '../../components/assistant/getSpokenText';
@@ -9,6 +8,7 @@ import { MessageList } from '../../components/assistant/MessageList';
 import { QuestionInput } from '../../components/assistant/QuestionInput';
 import { KeyboardSafeView } from '../../components/common/KeyboardSafeView';
 import { LoadingState } from '../../components/common/LoadingState';
+import { announceMessage } from '../../hooks/useAnnouncement';
 import type { TabParams } from '../../navigation/types';
 import { useServices } from '../../stores/appStore';
 import { useAssistantStore } from '../../stores/assistantStore';
@@ -44,7 +44,7 @@ function useReplyAnnouncements(): void {
           state.isLoaded &&
           reply.id !== previousState.messages.at(-1)?.id
         ) {
-          AccessibilityInfo.announceForAccessibility(getSpokenText(reply));
+          announceMessage(getSpokenText(reply));
         }
       }),
     [assistant],

@@ -33,20 +33,17 @@ export function HomeScreen() {
         <PhonesNearbyFigure />
         <StickFigure />
       </FigureCard>
-      <MedicalCardLink />
       <ActionGrid>
         <ActionCard
           tone="info"
           icon="forum"
           title={t('home.askTitle')}
-          description={t('home.askDescription')}
           onPress={() => openTab('Assistant')}
         />
         <ActionCard
           tone="safe"
           icon="menu-book"
           title={t('home.guidesTitle')}
-          description={t('home.guidesDescription')}
           onPress={() => openTab('Guides')}
         />
       </ActionGrid>
@@ -54,6 +51,7 @@ export function HomeScreen() {
       {hasPainted && (
         <>
           <EmergencyCardGrid />
+          <MedicalCardLink />
           <ReadinessCard />
           <ListGroup>
             <LowBatteryRow />

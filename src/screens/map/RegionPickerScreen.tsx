@@ -9,6 +9,7 @@ import { MapCanvas } from '../../components/map/MapCanvas';
 import { SelectionBox } from '../../components/map/SelectionBox';
 import { useAddRegion } from '../../components/map/useAddRegion';
 import { useMapCamera } from '../../components/map/useMapCamera';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { t } from '../../i18n';
 import { formatDistance } from '../../i18n/formatGeography';
 import { getDistanceMeters, type BoundingBox } from '../../models/geometry';
@@ -64,6 +65,7 @@ export function RegionPickerScreen({
   const { regions } = useServices();
   const units = useSetting('units');
   const fix = useLocationStore(state => state.fix);
+  const isLargeText = useIsLargeText();
   const hint = usePickerHint();
   const mapCamera = useMapCamera({
     center: route.params?.center,
@@ -96,7 +98,7 @@ export function RegionPickerScreen({
           />
         )}
       </MapCanvas>
-      <Screen style={styles.form}>
+      <Screen style={[styles.form, isLargeText && styles.largeTextForm]}>
         <View>
           <AppText variant="cardTitle">
             {bbox && formatDimensions(bbox, units)}
@@ -137,4 +139,6 @@ const useStyles = createStyles(({ colors }) => ({
     borderTopColor: colors.border,
     backgroundColor: colors.card,
   },
+  // Leaves the map enough height for the selection box.
+  largeTextForm: { maxHeight: '50%' },
 }));

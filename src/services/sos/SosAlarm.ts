@@ -114,6 +114,7 @@ export class SosAlarm {
           message,
           selectOrigin(location.store.getState().fix, device.clock.getTime()),
           settings.store.getState().units,
+          device.clock.getTime(),
         ),
         destination,
       }),

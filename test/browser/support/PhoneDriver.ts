@@ -27,6 +27,10 @@ export class PhoneDriver {
     return this.getButton(name).click();
   }
 
+  fillField(name, text) {
+    return this.screen.getByRole('textbox', { name }).fill(text);
+  }
+
   openTab(name) {
     return this.screen.getByRole('tab', { name }).click();
   }
@@ -82,9 +86,7 @@ export class PhoneDriver {
 
   async askQuestion(question) {
     await this.openTab('Assistant');
-    await this.screen
-      .getByRole('textbox', { name: 'Your question' })
-      .fill(question);
+    await this.fillField('Your question', question);
     await this.tapButton(/^Send$/);
   }
 }

@@ -7,7 +7,7 @@ export async function downloadRegion(phone) {
   await phone.tapButton('Choose an area');
   await phone.tapButton('Zoom in');
   await phone.screen.getByRole('textbox', { name: 'Name' }).fill('Home');
-  await phone.tapButton(/^Download: \d+ tiles, about/);
+  await phone.tapButton(/^Download: About/);
   await expect(phone.getText('Ready', { exact: true })).toBeVisible({
     timeout: 30_000,
   });

@@ -19,7 +19,7 @@ export async function pairStick(phone) {
   await phone.page.getByRole('button', { name: 'Add stick' }).click();
   await phone.openTab('Home');
   await phone.tapButton('Stick, Add, Not paired');
-  await phone.tapButton('Pair: Bangle.js 7e2b');
+  await phone.tapButton(/^Bangle.js 7e2b.*Pair$/);
   await tapStick(phone.page, 'Pair');
   await expect(phone.getText('Connected', { exact: true })).toBeVisible();
 }
