@@ -1,8 +1,8 @@
-import type { GattProfile } from '../src/device/radio';
 import {
   createReassembler,
   splitIntoFragments,
 } from '../src/services/mesh/wire/framing';
+import type { MESH_PROFILE } from '../src/services/mesh/wire/protocol';
 import type { Characteristic, GattServices } from './espruino';
 import { createTimer } from './timer';
 
@@ -12,6 +12,8 @@ const MAX_WRITE_LENGTH = 128;
 // Espruino drops notifications that are sent faster than the connection interval.
 const NOTIFICATION_INTERVAL_MS = 50;
 const BONDED_ACCESS = { encrypted: true, mitm: true };
+
+type GattProfile = typeof MESH_PROFILE;
 
 interface ServiceDefinition {
   profile: GattProfile;
