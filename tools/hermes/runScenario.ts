@@ -45,6 +45,7 @@ function createPhone(index: number): SimulatedPhone {
       bluetooth: 'granted',
       notifications: 'granted',
       microphone: 'granted',
+      backgroundLocation: 'granted',
     },
   });
 }
