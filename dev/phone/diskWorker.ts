@@ -2,22 +2,24 @@ import initializeSqlite from '@evolu/sqlite-wasm';
 import { expose, proxy } from 'comlink';
 import { createSqliteConnection } from '../standIns/sqliteConnection';
 import { createOpfsFiles } from './opfsFiles';
+import { waitUntilFilesReleased } from './waitUntilFilesReleased';
 
 const DATABASE_PATH = '/holdfast.db';
 const poolName = `${self.name}-database`;
+const poolDirectory = `.${poolName}`;
 
 async function openPool() {
-  const sqlite = await initializeSqlite();
-  // After a restart, the previous worker holds the pool's files until it has terminated.
-  await new Promise<void>(resolve =>
-    navigator.locks.request(poolName, () => {
-      resolve();
-      return new Promise(() => {});
-    }),
-  );
+  const [sqlite] = await Promise.all([
+    initializeSqlite(),
+    // The pool deletes its directory when it cannot open every file.
+    waitUntilFilesReleased(poolDirectory),
+  ]);
   return {
     sqlite,
-    pool: await sqlite.installOpfsSAHPoolVfs({ name: poolName }),
+    pool: await sqlite.installOpfsSAHPoolVfs({
+      name: poolName,
+      directory: poolDirectory,
+    }),
   };
 }
 
