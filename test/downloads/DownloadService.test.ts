@@ -169,7 +169,6 @@ test.each([
     (range, response) =>
       sendRange(range, response, Buffer.alloc(CONTENT.length)),
   ],
-  ['unavailable', (_range, response) => response.writeHead(404).end()],
 ])('reports %s and installs nothing', async (expectedFailure, respond) => {
   const download = await startDownload(respond);
 
@@ -177,6 +176,32 @@ test.each([
     expectedFailure,
   );
   expect([...download.app.disk.fileContents.keys()]).toEqual([]);
+});
+
+test('keeps its bytes while the file is unavailable', async () => {
+  const download = await startDownload((_range, response) =>
+    response.writeHead(404).end(),
+  );
+  expect((await download.waitForStatus('failed')).status.failure).toBe(
+    'unavailable',
+  );
+
+  download.server.respond = sendRange;
+  await download.downloads.startDownload(JOB);
+
+  expect(await download.waitForInstalledHash()).toBe(JOB.sha256);
+  expect(download.countRequestsFromStart()).toBe(1);
+});
+
+test('retries a server error from a host that ignores Range', async () => {
+  const download = await startDownload(({ start }, response) =>
+    start === undefined ? response.writeHead(503).end() : response.end(CONTENT),
+  );
+  await download.waitForStatus('waitingForNetwork');
+  download.server.respond = (_range, response) => response.end(CONTENT);
+  await download.app.clock.advanceTime(1000);
+
+  expect(await download.waitForInstalledHash()).toBe(JOB.sha256);
 });
 
 test('keeps its bytes when the disk fills', async () => {

@@ -211,6 +211,11 @@ export class DownloadService {
       this.publishStatus(job, status);
       return;
     }
+    if (failure === 'unavailable') {
+      // The received bytes stay valid, and the host may serve the file again.
+      await this.saveStatus(job, status);
+      return;
+    }
     try {
       await this.getInstaller(job).openPartFile(job).deleteFile();
       await writeDownload(storage.database.orm, job, status);

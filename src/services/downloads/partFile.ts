@@ -7,8 +7,11 @@ import type { RequestOptions } from '../network/NetworkService';
 export interface PartFile {
   getSize(): Promise<number>;
   appendBytes(bytes: Uint8Array): Promise<void>;
-  /** For servers without Range support. Keeps the prefix unless exactly `maxBytes` arrive. */
-  replaceFromNetwork(request: RequestOptions): Promise<void>;
+  /**
+   * For servers without Range support. Keeps the prefix unless exactly `maxBytes` arrive.
+   * Resolves to the HTTP status.
+   */
+  replaceFromNetwork(request: RequestOptions): Promise<number>;
   computeSha256(): Promise<string>;
   deleteFile(): Promise<void>;
 }
@@ -53,12 +56,13 @@ export class EncryptedPartFile implements PartFile {
     );
   }
 
-  async replaceFromNetwork(request: RequestOptions): Promise<void> {
+  async replaceFromNetwork(request: RequestOptions): Promise<number> {
     const { network, storage } = this.dependencies;
     const { status, body } = await network.sendRequest(request);
     if (status === 200 && body.length === request.maxBytes) {
       await storage.encryptedFiles.writeFile(this.name, body);
     }
+    return status;
   }
 
   async computeSha256(): Promise<string> {
@@ -101,7 +105,7 @@ export class PlaintextPartFile implements PartFile {
     );
   }
 
-  async replaceFromNetwork(request: RequestOptions): Promise<void> {
+  async replaceFromNetwork(request: RequestOptions): Promise<number> {
     const { network, storage } = this.dependencies;
     const temporaryPath = `${this.directory}/unranged`;
     const status = await storage.fileWrites.runOperation(() =>
@@ -114,6 +118,7 @@ export class PlaintextPartFile implements PartFile {
     ) {
       await storage.plaintextFiles.moveFile(temporaryPath, this.path);
     }
+    return status;
   }
 
   computeSha256(): Promise<string> {

@@ -43,13 +43,17 @@ async function transferUnranged({
   onProgress,
 }: Transfer): Promise<boolean> {
   try {
-    await partFile.replaceFromNetwork({
+    const status = await partFile.replaceFromNetwork({
       url: file.url,
       headers: IDENTITY_ENCODING,
       maxBytes: file.sizeBytes,
       signal,
       onProgress: receivedBytes => onProgress(receivedBytes, 'running'),
     });
+    if (status !== 200) {
+      // The next ranged request detects a permanent failure.
+      return false;
+    }
   } catch (error) {
     if (!(error instanceof NetworkError)) {
       throw error;
