@@ -88,10 +88,21 @@ test.each([
   { amenity: 'drinking_water', drinking_water: 'no' },
   { amenity: 'fuel', access: 'private' },
   { amenity: 'water_point', drinking_water: 'No ' },
+  { amenity: 'drinking_water', drinkable: 'no' },
   { natural: 'spring' },
+  { healthcare: 'hospital', 'disused:amenity': 'hospital' },
+  { healthcare: 'pharmacy', 'was:amenity': 'pharmacy' },
+  { amenity: 'drinking_water', operational_status: 'broken' },
+  { ...HOSPITAL, operational_status: 'closed' },
   { ...HOSPITAL, name: 'Old Infirmary (historical)' },
 ])('%j is not a resource', tags => {
   expect(parseTags(tags)).toBeUndefined();
+});
+
+test('a pharmacy in a former bank is a resource', () => {
+  expect(
+    parseTags({ amenity: 'pharmacy', 'was:amenity': 'bank' }).category,
+  ).toBe('pharmacy');
 });
 
 test('a fuel station without drinking water is still a resource', () => {

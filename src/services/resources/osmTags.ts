@@ -42,6 +42,14 @@ export const TAG_RULES: TagRule[] = [
   ['motorcycleRepair', 'shop', 'motorcycle_repair'],
 ];
 
+const LIFECYCLE_PREFIXES = ['disused', 'abandoned', 'demolished', 'was'];
+const INOPERATIVE_STATUSES = [
+  'broken',
+  'closed',
+  'non_operational',
+  'out_of_order',
+];
+
 /** Mappers type values such as "No" and "private " by hand. */
 export function normalizeKeyword(keyword: string): string {
   return keyword.normalize('NFKC').trim().toLowerCase();
@@ -51,12 +59,24 @@ function normalizeTags(tags: Tags): Tags {
   return mapValues(tags, value => value && normalizeKeyword(value));
 }
 
+/** Mappers close a place by prefixing `amenity`, and often leave its `healthcare` tag. */
+function hasLeftoverHealthcareTag(tags: Tags): boolean {
+  const { amenity, healthcare } = tags;
+  return (
+    healthcare !== undefined &&
+    amenity !== healthcare &&
+    LIFECYCLE_PREFIXES.some(prefix => tags[`${prefix}:amenity`] === healthcare)
+  );
+}
+
 function isUnavailable(tags: Tags): boolean {
   return (
     tags.access === 'private' ||
     tags.access === 'no' ||
     tags.disused === 'yes' ||
     tags.abandoned === 'yes' ||
+    INOPERATIVE_STATUSES.includes(tags.operational_status ?? '') ||
+    hasLeftoverHealthcareTag(tags) ||
     /\((historical|closed)\)/.test(tags.name ?? '')
   );
 }
@@ -71,8 +91,10 @@ export function findResourceKind(rawTags: Tags): ResourceKind | null {
   if (!kind || isUnavailable(tags)) {
     return null;
   }
+  // `drinkable` is the deprecated name of `drinking_water`.
   const isUndrinkable =
-    CATEGORY_BY_KIND[kind] === 'water' && tags.drinking_water === 'no';
+    CATEGORY_BY_KIND[kind] === 'water' &&
+    (tags.drinking_water ?? tags.drinkable) === 'no';
   return isUndrinkable ? null : kind;
 }
 
