@@ -2,6 +2,10 @@ import { spawnSync } from 'node:child_process';
 import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import {
+  createGdacsItem,
+  formatRssFeed,
+} from '../../dev/server/alerts/xmlFormats';
 import { addCleanup } from '../support/cleanups';
 import { createCapXml, WARNING } from './support';
 
@@ -40,5 +44,30 @@ test('an unreadable file exits with status 1 and prints no list', () => {
     status: 1,
     stdout: '',
     stderr: expect.stringContaining('nws format'),
+  });
+});
+
+test('a truncated feed exits with status 1 and prints no list', () => {
+  const xml = formatRssFeed([createGdacsItem(WARNING)]);
+
+  expect(
+    runFeedCommand('gdacs', xml.slice(0, xml.indexOf('</channel>'))),
+  ).toMatchObject({
+    status: 1,
+    stdout: '',
+    stderr: expect.stringContaining('truncated'),
+  });
+});
+
+test('the GDACS feed is not accepted as a CAP index', () => {
+  const item = createGdacsItem(WARNING, {
+    guid: 'EQ1',
+    'gdacs:severity': 'Magnitude 7M',
+  });
+
+  expect(runFeedCommand('cap', formatRssFeed([item]))).toMatchObject({
+    status: 1,
+    stdout: '',
+    stderr: expect.stringContaining('cap format'),
   });
 });

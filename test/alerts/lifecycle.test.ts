@@ -63,6 +63,14 @@ describe('the list', () => {
     expect(app.getAlerts('expired')).toMatchObject([{ isCanceled: true }]);
   });
 
+  test('shows a newer message that reuses the identifier of a canceled one', async () => {
+    const app = await startAlertApp(createResponses({}));
+    await app.pollFeeds(createResponses({ ...UPDATE, response: 'AllClear' }));
+    await app.pollFeeds(createResponses({ sent: formatHour(1) }));
+
+    expect(app.getAlerts()).toMatchObject([{ id: WARNING.id }]);
+  });
+
   test('ends an alert that is absent from a complete reply', async () => {
     const app = await startAlertApp(createResponses({}));
     await app.pollFeeds(createResponses());
@@ -155,6 +163,46 @@ describe('a notification', () => {
     );
 
     expect(app.getActivity('Notified')).toHaveLength(2);
+  });
+
+  test('is shown for a warning sent after the first ended, with an earlier onset', async () => {
+    const app = await startAlertApp(createResponses({}));
+    await app.pollFeeds(createResponses());
+    app.clock.setTime(NOW + HOUR_MS);
+    await app.pollFeeds(createResponses({ id: 'next', sent: formatHour(1) }));
+
+    expect(app.getActivity('Notified')).toHaveLength(2);
+  });
+
+  test('is shown for an update that warns of another hazard', async () => {
+    const app = await startAlertApp(createResponses({}));
+    await app.pollFeeds(
+      createResponses({ ...UPDATE, event: 'High Wind Warning' }),
+    );
+
+    expect(app.phone.getState().notifications).toMatchObject([
+      { title: 'Severe: High Wind Warning' },
+    ]);
+  });
+
+  test('is shown when an update turns a severe watch into a severe warning', async () => {
+    const app = await startAlertApp(createResponses({ event: 'Flood Watch' }));
+    await app.pollFeeds(createResponses(UPDATE));
+
+    expect(app.phone.getState().notifications).toMatchObject([
+      { title: 'Severe: Flash Flood Warning' },
+    ]);
+  });
+
+  test('is not repeated for a downgrade that renames the event', async () => {
+    const app = await startAlertApp(
+      createResponses({ event: 'Red flood warning', severity: 'Extreme' }),
+    );
+    await app.pollFeeds(
+      createResponses({ ...UPDATE, event: 'Orange flood warning' }),
+    );
+
+    expect(app.getActivity('Notified')).toHaveLength(1);
   });
 
   test('is removed when its alert ends', async () => {

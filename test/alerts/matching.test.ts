@@ -8,7 +8,14 @@ import { createAreaMatcher } from '../../src/services/alerts/areas/createAreaMat
 import { resolveWatchedArea } from '../../src/services/alerts/areas/resolveWatchedArea';
 import { createPolygon } from '../../src/services/alerts/areas/shapes';
 import { parseGdacsFeed } from '../../src/services/alerts/formats/gdacs';
-import { createCapXml, parseCap, parseContent, WARNING } from './support';
+import { parseNwsFeed } from '../../src/services/alerts/formats/nws';
+import {
+  createCapXml,
+  createNwsFeed,
+  parseCap,
+  parseContent,
+  WARNING,
+} from './support';
 
 const atlasPromise = loadCountyAtlas();
 
@@ -137,5 +144,46 @@ test.each([
     expect(await matchAtPosition(alerts[0], { lat: 0, lon: -179 })).toBe(
       expectedMatch,
     );
+  },
+);
+
+test.each([
+  ['Orange', 'Mexico, United States', 'unconfirmed'],
+  ['Orange', 'Mexico, Guatemala', 'outside'],
+  ['Orange', 'United States', 'outside'],
+  ['Green', 'Mexico, United States', 'outside'],
+])(
+  'in the United States, a distant %s drought in %s is %s',
+  async (level, countries, expectedMatch) => {
+    const item = createGdacsItem(WARNING, {
+      'gdacs:eventtype': 'DR',
+      'gdacs:alertlevel': level,
+      'gdacs:country': countries,
+      'gdacs:iso3': '',
+      'georss:point': '28 -104',
+    });
+    const { alerts } = await parseContent(
+      parseGdacsFeed,
+      formatRssFeed([item]),
+    );
+
+    expect(await matchAtPosition(alerts[0], DEFAULT_POSITION)).toBe(
+      expectedMatch,
+    );
+  },
+);
+
+test.each([
+  ['Valdez', 'confirmed', { lat: 61.13, lon: -146.35 }],
+  ['Juneau', 'outside', { lat: 58.3, lon: -134.42 }],
+])(
+  'in %s, an alert for the Chugach census area is %s',
+  async (_name, expectedMatch, position) => {
+    const { alerts } = await parseContent(
+      parseNwsFeed,
+      createNwsFeed({ geocode: { SAME: ['002063'] } }),
+    );
+
+    expect(await matchAtPosition(alerts[0], position)).toBe(expectedMatch);
   },
 );

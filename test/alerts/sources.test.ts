@@ -124,6 +124,20 @@ describe('the CAP reader', () => {
 
     expect(app.getAlerts()).toHaveLength(1);
   });
+
+  test('keeps a listed incident active although it was sent a week ago', async () => {
+    const sent = new Date(NOW - 7 * 24 * HOUR_MS).toISOString();
+    const incident = createCapXml(
+      { onset: sent, expires: sent, area: [{ areaDesc: 'Perth' }] },
+      { sent },
+    );
+    const app = await startAlertApp(
+      { '/api.emergency.wa.gov.au/v1/capau': incident },
+      { position: { lat: -31.95, lon: 115.86 } },
+    );
+
+    expect(app.getAlerts()).toHaveLength(1);
+  });
 });
 
 describe('ECCC paging', () => {

@@ -22,6 +22,7 @@ import { parseEcccPage } from '../../src/services/alerts/formats/eccc';
 import { parseGdacsFeed } from '../../src/services/alerts/formats/gdacs';
 import { parseMeteoAlarmFeed } from '../../src/services/alerts/formats/meteoAlarm';
 import { parseNwsFeed } from '../../src/services/alerts/formats/nws';
+import { isRootClosed } from '../../src/services/alerts/formats/xml';
 import { mergeAlerts } from '../../src/services/alerts/mergeAlerts';
 import { ALERT_PROVIDERS } from '../../src/services/alerts/sources';
 
@@ -105,7 +106,8 @@ export async function readAlertFile(
   if (statSync(path).size > MAX_FEED_BYTES) {
     throw new Error(`File exceeds the limit of ${MAX_FEED_BYTES} bytes`);
   }
-  const batch = await PARSERS[format](readFileSync(path), {
+  const body = readFileSync(path);
+  const batch = await PARSERS[format](body, {
     provider: ALERT_PROVIDERS.find(({ code }) => code === format) ?? {
       code: format,
       host: CAP_REGISTER_HOST,
@@ -114,6 +116,12 @@ export async function readAlertFile(
     languageTags: ['en'],
     yieldIfDue: async () => {},
   });
+  const text = body.toString().trim();
+  if (text.startsWith('<') && !isRootClosed(text)) {
+    throw new Error(
+      'The XML document is truncated: its root element is not closed',
+    );
+  }
   if (!batch.isComplete && batch.alerts.length === 0) {
     throw new Error(`No item could be read in the ${format} format`);
   }

@@ -8,18 +8,27 @@ import {
 } from '../../models/alert';
 import type { AlertBatch } from './formats/alertBatch';
 
+/** False for an update that adds another hazard, or turns a watch into a warning. */
+function isUpdateOfHazard(previous: Alert, next: Alert): boolean {
+  // Some providers put the level in the event name, so a downgrade changes `hazardType`.
+  const isDowngrade =
+    previous.guideId === next.guideId &&
+    compareSeverities(previous.severity, next.severity) < 0;
+  return (
+    next.replacedMessageIds.includes(previous.messageId) &&
+    (previous.hazardType === next.hazardType || isDowngrade)
+  );
+}
+
 function isSameHazard(previous: Alert, next: Alert): boolean {
   const isSameMessage =
     previous.id === next.id && previous.sentAt === next.sentAt;
+  // `onset` can precede `sentAt`, so it alone would link a new warning to an ended one.
   const isReissue =
-    next.onset <= previous.expires &&
+    Math.max(next.onset, next.sentAt) <= previous.expires &&
     previous.onset <= next.expires &&
     next.hazardKeys.every(key => previous.hazardKeys.includes(key));
-  return (
-    isSameMessage ||
-    isReissue ||
-    next.replacedMessageIds.includes(previous.messageId)
-  );
+  return isSameMessage || isReissue || isUpdateOfHazard(previous, next);
 }
 
 /** Equal for messages that a provider sent again unchanged, without referencing the earlier one. */
@@ -67,10 +76,14 @@ export function mergeAlerts(
       alert => alert.replacedMessageIds,
     ),
   );
+  const isIdentifierReused = ({ messageId, sentAt }: Alert) =>
+    batch.alerts.some(
+      alert => alert.messageId === messageId && alert.sentAt > sentAt,
+    );
   const canceledIds = new Set([
     ...batch.canceledMessageIds,
     ...storedAlerts
-      .filter(alert => alert.isCanceled)
+      .filter(alert => alert.isCanceled && !isIdentifierReused(alert))
       .map(alert => alert.messageId),
   ]);
   const notifiedAlerts = storedAlerts.filter(alert => alert.notification);

@@ -1,4 +1,5 @@
 import { groupBy } from 'es-toolkit/array';
+import { SEVERITIES } from '../../../models/alert';
 import { parseItems, type AlertBatch, type ParseContext } from './alertBatch';
 import { convertCapMessage } from './capMessage';
 import { capMessageSchema } from './capSchema';
@@ -37,8 +38,11 @@ function parseSummary(
   context: ParseContext,
 ): AlertBatch {
   const [{ fields, link }] = entries as [IndexEntry];
-  if (!fields.severity) {
-    throw new Error('Index entry has no cap:severity');
+  // Other namespaces, such as GDACS's, also have an element named "severity".
+  if (
+    !SEVERITIES.some(severity => severity === fields.severity?.toLowerCase())
+  ) {
+    throw new Error('Index entry has no valid cap:severity');
   }
   const entriesByArea = groupBy(entries, entry => entry.fields.areaDesc ?? '');
   const awarenessColor =

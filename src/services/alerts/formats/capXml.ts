@@ -6,6 +6,7 @@ import {
 import { readIndexEntry, type IndexEntry } from './capIndex';
 import { convertCapMessage } from './capMessage';
 import { capMessageSchema, type CapMessage } from './capSchema';
+import { DEFAULT_LIFETIME_MS } from './fields';
 import {
   findChildren,
   findElements,
@@ -43,16 +44,31 @@ function readMessage(alert: XmlElement): CapMessage {
   });
 }
 
+/** An incident is in force while its feed lists it, however long ago it was sent. */
+function convertIncident(
+  message: CapMessage,
+  context: ParseContext,
+): AlertBatch {
+  const batch = convertCapMessage(message, context);
+  return {
+    ...batch,
+    alerts: batch.alerts.map(alert => ({
+      ...alert,
+      expires: Math.max(alert.onset, context.now) + DEFAULT_LIFETIME_MS,
+      hasEndTime: false,
+    })),
+  };
+}
+
 export function parseCapElement(
   alert: XmlElement,
   context: ParseContext,
   shouldIgnoreExpires = false,
 ): AlertBatch {
   const message = readMessage(alert);
-  const info = shouldIgnoreExpires
-    ? message.info.map(block => ({ ...block, expires: null }))
-    : message.info;
-  return convertCapMessage({ ...message, info }, context);
+  return shouldIgnoreExpires
+    ? convertIncident(message, context)
+    : convertCapMessage(message, context);
 }
 
 /** Reads a CAP message, an envelope of messages, or an RSS or Atom index. */

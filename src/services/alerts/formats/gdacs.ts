@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { Severity } from '../../../models/alert';
+import type { AlertArea, Severity } from '../../../models/alert';
 import {
   combineBatches,
   createBatch,
@@ -72,6 +72,18 @@ const UNKNOWN_HAZARD: Hazard = {
   radiusKm: { minor: 100, severe: 300, extreme: 500 },
 };
 
+// `iso3` names only an event's first country, and country-coder does not recognize these names.
+const COUNTRY_CODES_BY_NAME = new Map([
+  ['China', 'CN'],
+  ["Cote d'Ivoire", 'CI'],
+  ['Denmark', 'DK'],
+  ['Islamic Republic of Iran', 'IR'],
+  ['Netherlands', 'NL'],
+  ['Solomon Is.', 'SB'],
+  ['Türkiye', 'TR'],
+  ['United States', 'US'],
+]);
+
 const itemSchema = z.object({
   eventtype: identifierSchema.toUpperCase(),
   eventid: identifierSchema,
@@ -101,6 +113,25 @@ function parseItem(element: XmlElement, context: ParseContext): AlertBatch {
   const severity = parseColorSeverity(item.alertlevel) ?? 'unknown';
   const [lat, lon] = item.point;
   const areaDesc = item.country || `${lat}, ${lon}`;
+  const countryNames = item.country.split(/,\s*/);
+  const countries = [item.iso3, ...countryNames]
+    .filter(Boolean)
+    .map(country => COUNTRY_CODES_BY_NAME.get(country) ?? country);
+  const areas: AlertArea[] = [
+    {
+      name: areaDesc,
+      circles: [{ lat, lon, radiusKm: getRadiusKm(hazard, severity) }],
+      countries,
+    },
+  ];
+  // One circle cannot cover a drought that spans several countries.
+  if (
+    item.eventtype === 'DR' &&
+    severity !== 'minor' &&
+    countryNames.length > 1
+  ) {
+    areas.push({ name: areaDesc, countries });
+  }
   return createBatch({
     alerts: [
       {
@@ -123,15 +154,7 @@ function parseItem(element: XmlElement, context: ParseContext): AlertBatch {
         senderName: null,
         sentAt: item.pubDate ?? item.fromdate,
         guideId: hazard.guideId,
-        areas: [
-          {
-            name: areaDesc,
-            circles: [{ lat, lon, radiusKm: getRadiusKm(hazard, severity) }],
-            countries: [item.iso3, ...item.country.split(/,\s*/)].filter(
-              Boolean,
-            ),
-          },
-        ],
+        areas,
         messageId: id,
         replacedMessageIds: [],
         hazardType: item.eventtype,

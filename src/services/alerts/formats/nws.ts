@@ -24,6 +24,11 @@ import { featureCollectionSchema, polygonsSchema } from './geoJson';
 // /class.action.office.phenomenon.significance.number.period/
 const VTEC_PATTERN = /^\/\w\.(\w{3})\.(\w{4}\.\w{2}\.\w\.\d{4})\./;
 const ENDING_VTEC_ACTIONS = ['CAN', 'UPG'];
+// The county atlas predates the split of Valdez-Cordova, Alaska, into Chugach and Copper River.
+const ATLAS_COUNTY_CODES = new Map([
+  ['02063', '02261'],
+  ['02066', '02261'],
+]);
 
 const featureSchema = z.object({
   geometry: polygonsSchema,
@@ -57,6 +62,12 @@ const featureSchema = z.object({
   }),
 });
 
+function convertToCountyCode(sameCode: string): string {
+  // The first digit of a SAME code selects a part of the county.
+  const countyCode = sameCode.slice(1);
+  return ATLAS_COUNTY_CODES.get(countyCode) ?? countyCode;
+}
+
 function parseFeature(feature: unknown, context: ParseContext): AlertBatch {
   const { geometry, properties: message } = featureSchema.parse(feature);
   if (message.status !== 'actual' || (message.scope || 'public') !== 'public') {
@@ -76,8 +87,7 @@ function parseFeature(feature: unknown, context: ParseContext): AlertBatch {
     return createBatch({ canceledMessageIds: replacedMessageIds });
   }
   const onset = message.onset ?? message.effective ?? message.sent;
-  // The first digit of a SAME code selects a part of the county.
-  const countyCodes = message.geocode?.SAME.map(code => code.slice(1));
+  const countyCodes = message.geocode?.SAME.map(convertToCountyCode);
   return createBatch({
     alerts: [
       {

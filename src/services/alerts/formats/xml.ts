@@ -105,6 +105,11 @@ function findRootTag(xml: string): { tagName: string; isSelfClosing: boolean } {
   return { tagName: '', isSelfClosing: false };
 }
 
+export function isRootClosed(xml: string): boolean {
+  const { tagName, isSelfClosing } = findRootTag(xml);
+  return isSelfClosing || xml.lastIndexOf(`</${tagName}`) >= 0;
+}
+
 /**
  * Calls `readItem` with each outermost `item`, `entry` or `alert` element. Each is parsed
  * separately, so a malformed one only clears `isComplete` and the thread is released in between.
@@ -146,21 +151,18 @@ export async function readXmlItems<Item>(
     await context.yieldIfDue();
   }
 
-  const root = findRootTag(xml);
   if (
     items.length === 0 &&
-    !FEED_ROOT_NAMES.includes(removePrefix(root.tagName))
+    !FEED_ROOT_NAMES.includes(removePrefix(findRootTag(xml).tagName))
   ) {
     throw new FeedError(
       'invalidFormat',
       'Expected a well-formed UTF-8 RSS, Atom, EDXL or CAP document',
     );
   }
-  const isRootClosed =
-    root.isSelfClosing || xml.lastIndexOf(`</${root.tagName}`) >= 0;
   return {
     items,
     isComplete:
-      isRootClosed && items.length === Math.max(openedCount, closedCount),
+      isRootClosed(xml) && items.length === Math.max(openedCount, closedCount),
   };
 }
