@@ -168,3 +168,18 @@ describe('coverage', () => {
     expect(app.getCoverage()).toBe('stale');
   });
 });
+
+test('an offline restart restores more alerts than one query reads', async () => {
+  const alerts = Array.from({ length: 250 }, (_, index) => ({
+    id: `alert-${index}`,
+    description: `Description ${index}`,
+  }));
+  const app = await startAlertApp({ [NWS_PATH]: createNwsFeed(...alerts) });
+  app.phone.setState({ isAirplaneMode: true });
+
+  const restartedApp = await app.restartApp();
+
+  expect(restartedApp.getAlerts().map(alert => alert.description)).toEqual(
+    alerts.map(alert => alert.description),
+  );
+});

@@ -1,6 +1,6 @@
+import { isEqual } from 'es-toolkit';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { shallow } from 'zustand/shallow';
 import { t } from '../../i18n';
 import type { KnowledgePack } from '../../models/pack';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
@@ -63,7 +63,7 @@ function PackCardView({ pack }: { pack: KnowledgePack }) {
 
 /** The store copies every pack whenever one of them changes. */
 export const PackCard = memo(PackCardView, (previous, next) =>
-  shallow(previous.pack, next.pack),
+  isEqual(previous.pack, next.pack),
 );
 
 const styles = StyleSheet.create({

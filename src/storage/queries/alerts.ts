@@ -1,4 +1,4 @@
-import { and, eq, notInArray } from 'drizzle-orm';
+import { and, eq, gt, notInArray, sql } from 'drizzle-orm';
 import { chunk } from 'es-toolkit/array';
 import type { StoredAlert } from '../../models/alert';
 import type { PollRecord } from '../../models/alertProvider';
@@ -11,11 +11,29 @@ import {
 
 // Bounds the time spent serializing polygons for one statement.
 const ROWS_PER_INSERT = 20;
+// Alerts load while Home is showing, and a press on SOS waits for one page to be parsed.
+const ROWS_PER_SELECT = 100;
 
 export type CachedResponse = typeof alertResponsesTable.$inferSelect;
 
+function readAlertPage(orm: Orm, afterRowId: number) {
+  const rowId = sql<number>`rowid`;
+  return orm
+    .select({ rowId, alert: alertsTable.alert })
+    .from(alertsTable)
+    .where(gt(rowId, afterRowId))
+    .orderBy(rowId)
+    .limit(ROWS_PER_SELECT)
+    .all();
+}
+
 export async function readAlerts(orm: Orm): Promise<StoredAlert[]> {
-  const rows = await orm.select().from(alertsTable).all();
+  let page = await readAlertPage(orm, 0);
+  const rows = [...page];
+  while (page.length === ROWS_PER_SELECT) {
+    page = await readAlertPage(orm, page.at(-1)!.rowId);
+    rows.push(...page);
+  }
   return rows.map(row => row.alert);
 }
 
