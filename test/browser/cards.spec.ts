@@ -1,15 +1,9 @@
+import { advanceToLastStep } from './support/cardActions';
 import { expect, test } from './support/fixtures';
 
 async function openCard(phone, title) {
   await phone.tapButton('Emergency? Get the steps');
   await phone.tapButton(title);
-}
-
-async function advanceToLastStep(phone) {
-  await expect(phone.getButton('Next step')).toBeVisible();
-  while (await phone.getButton('Next step').isVisible()) {
-    await phone.tapButton('Next step');
-  }
 }
 
 test('the first CPR step is two taps from an offline first launch', async ({

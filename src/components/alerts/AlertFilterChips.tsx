@@ -1,8 +1,6 @@
-import { StyleSheet, View } from 'react-native';
 import { t } from '../../i18n';
 import type { AlertFilter, MatchedAlert } from '../../models/alert';
-import { SPACING } from '../../theme';
-import { Chip } from '../common/Chip';
+import { RadioChips } from '../common/RadioChips';
 
 interface AlertFilterChipsProps {
   alertsByFilter: Record<AlertFilter, MatchedAlert[]>;
@@ -20,25 +18,15 @@ export function AlertFilterChips({
     filters.push('deselected');
   }
   return (
-    <View
-      role="radiogroup"
-      aria-label={t('alerts.filter.label')}
-      style={styles.row}
-    >
-      {filters.map(filter => (
-        <Chip
-          key={filter}
-          role="radio"
-          text={t(`alerts.filter.${filter}`)}
-          count={alertsByFilter[filter].length}
-          isSelected={filter === selectedFilter}
-          onPress={() => onSelect(filter)}
-        />
-      ))}
-    </View>
+    <RadioChips
+      label={t('alerts.filter.label')}
+      options={filters.map(filter => ({
+        value: filter,
+        text: t(`alerts.filter.${filter}`),
+        count: alertsByFilter[filter].length,
+      }))}
+      selectedValue={selectedFilter}
+      onSelect={onSelect}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
-});

@@ -4,7 +4,7 @@ import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 
-interface ChipProps {
+export interface ChipProps {
   text: string;
   onPress(): void;
   /** Defaults to the text and count. */

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { MapMarkerProps } from '../../device/mapView';
 import { t } from '../../i18n';
+import { formatCoordinates } from '../../i18n/formatGeography';
 import { formatResourceSummary } from '../../i18n/formatResource';
 import type { Coordinates } from '../../models/location';
 import type { ResourcePin } from '../../models/resource';
@@ -82,7 +83,10 @@ export function listMarkers({
     position: pin,
     label: pin.resource
       ? `${pin.resource.name}, ${formatResourceSummary(pin.resource)}`
-      : t('map.cluster', { count: pin.resourceCount }),
+      : t('map.cluster', {
+          count: pin.resourceCount,
+          coordinates: formatCoordinates(pin),
+        }),
     symbol: <ResourceSymbol pin={pin} isSelected={pin.id === selectedPinId} />,
     onPress: () => onPressPin?.(pin),
   }));

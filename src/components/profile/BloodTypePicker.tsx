@@ -1,10 +1,9 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { t } from '../../i18n';
 import { formatBloodType } from '../../i18n/formatBloodType';
 import { BLOOD_TYPES, type BloodType } from '../../models/profile';
-import { SPACING } from '../../theme';
 import { AppText } from '../common/AppText';
-import { Chip } from '../common/Chip';
+import { RadioChips } from '../common/RadioChips';
 
 interface BloodTypePickerProps {
   value: BloodType | null;
@@ -15,32 +14,19 @@ export function BloodTypePicker({ value, onChange }: BloodTypePickerProps) {
   return (
     <View>
       <AppText variant="label">{t('profile.fields.bloodType')}</AppText>
-      <View
-        role="radiogroup"
-        aria-label={t('profile.fields.bloodType')}
-        style={styles.options}
-      >
-        {BLOOD_TYPES.map(bloodType => (
-          <Chip
-            key={bloodType}
-            role="radio"
-            text={bloodType.replace('-', '−')}
-            label={formatBloodType(bloodType)}
-            isSelected={bloodType === value}
-            onPress={() => onChange(bloodType)}
-          />
-        ))}
-        <Chip
-          role="radio"
-          text={t('profile.unknownBloodType')}
-          isSelected={value === null}
-          onPress={() => onChange(null)}
-        />
-      </View>
+      <RadioChips
+        label={t('profile.fields.bloodType')}
+        options={[
+          ...BLOOD_TYPES.map(bloodType => ({
+            value: bloodType,
+            text: bloodType.replace('-', '−'),
+            label: formatBloodType(bloodType),
+          })),
+          { value: null, text: t('profile.unknownBloodType') },
+        ]}
+        selectedValue={value}
+        onSelect={onChange}
+      />
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  options: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
-});

@@ -5,7 +5,7 @@ export const map = {
   zoomOut: 'Zoom out',
   recenter: 'Centre on my position',
   userPosition: 'Your position',
-  cluster: '{{count}} places. Zoom in',
+  cluster: 'Near {{coordinates}}: {{count}} places. Zoom in',
   sos: 'SOS',
   osmAttribution: '© OpenStreetMap contributors',
   emptyTitle: 'No map saved yet',

@@ -1,11 +1,10 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/common/AppText';
 import { Button } from '../../components/common/Button';
-import { Chip } from '../../components/common/Chip';
 import { FormExitGuard } from '../../components/common/FormExitGuard';
 import { KeyboardSafeView } from '../../components/common/KeyboardSafeView';
 import { Notice } from '../../components/common/Notice';
+import { RadioChips } from '../../components/common/RadioChips';
 import { Screen } from '../../components/common/Screen';
 import { TextField } from '../../components/common/TextField';
 import { SOS_TYPE_ICONS } from '../../components/sos/sosAppearance';
@@ -19,7 +18,6 @@ import {
 } from '../../models/sos';
 import { useCoreServices } from '../../stores/appStore';
 import { useSosStore } from '../../stores/sosStore';
-import { SPACING } from '../../theme';
 
 export function SosDetailsScreen() {
   const { sos } = useCoreServices();
@@ -44,22 +42,16 @@ export function SosDetailsScreen() {
         <AppText variant="section" role="heading">
           {t('sos.details.type')}
         </AppText>
-        <View
-          role="radiogroup"
-          aria-label={t('sos.details.type')}
-          style={styles.types}
-        >
-          {SOS_TYPES.map(option => (
-            <Chip
-              key={option}
-              role="radio"
-              icon={SOS_TYPE_ICONS[option]}
-              text={t(`sos.types.${option}`)}
-              isSelected={option === type}
-              onPress={() => setType(option)}
-            />
-          ))}
-        </View>
+        <RadioChips
+          label={t('sos.details.type')}
+          options={SOS_TYPES.map(option => ({
+            value: option,
+            icon: SOS_TYPE_ICONS[option],
+            text: t(`sos.types.${option}`),
+          }))}
+          selectedValue={type}
+          onSelect={setType}
+        />
         <TextField
           multiline
           submitBehavior="blurAndSubmit"
@@ -96,7 +88,3 @@ export function SosDetailsScreen() {
     </KeyboardSafeView>
   );
 }
-
-const styles = StyleSheet.create({
-  types: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
-});

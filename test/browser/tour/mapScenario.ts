@@ -24,6 +24,11 @@ export const mapScenario: Scenario = {
   'Map: pins': async phone => {
     await phone.tapButton('Cancel');
     await phone.goBack();
+    await phone.tapButton('Zoom out');
+    await phone
+      .getButton(/places\. Zoom in$/)
+      .first()
+      .waitFor();
   },
   'Map: list': phone => phone.tapButton('Show as a list'),
   ResourceSheet: async phone => {

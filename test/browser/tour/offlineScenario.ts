@@ -1,3 +1,4 @@
+import { advanceToLastStep } from '../support/cardActions';
 import type { Scenario } from './types';
 
 const BLOCKED_PERMISSIONS = {
@@ -23,8 +24,15 @@ export const offlineScenario: Scenario = {
     await phone.tapButton('Next step');
     await phone.tapButton('Next step');
   },
-  'Card: tourniquet time': async phone => {
+  'Card: long title': async phone => {
     await phone.tapButton('Stop the beat');
+    await phone.goBack();
+    await phone.tapButton('Choking baby');
+    await advanceToLastStep(phone);
+    await phone.tapButton('Choking baby CPR');
+  },
+  'Card: tourniquet time': async phone => {
+    await phone.goBack();
     await phone.goBack();
     await phone.tapButton('Severe bleeding');
     await phone.tapButton('Tourniquet on: note the time');
