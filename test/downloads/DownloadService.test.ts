@@ -3,6 +3,7 @@ import { PlaintextPartFile } from '../../src/services/downloads/partFile';
 import { MAX_CHUNK_BYTES } from '../../src/services/downloads/transferFile';
 import { DownloadService } from '../../src/services/downloads/DownloadService';
 import { DEFAULT_IDLE_TIMEOUT_MS } from '../../src/services/network/NetworkService';
+import { readDownloads } from '../../src/storage/queries/downloads';
 import { startServer } from '../support/startServer';
 import { startTestApp } from '../support/startTestApp';
 import { waitUntil } from '../support/waitUntil';
@@ -128,6 +129,21 @@ test('stays paused after a restart', async () => {
     status: { name: 'paused' },
     receivedBytes: download.server.ranges[1].start,
   });
+});
+
+test('stores a pause before publishing it', async () => {
+  const { app, downloads } = await startDownload(leaveUnanswered);
+  let rowsAtPublication;
+  downloads.store.subscribe(() => {
+    if (downloads.getDownload(KEY).status.name === 'paused') {
+      rowsAtPublication ??= readDownloads(app.services.storage.database.orm);
+    }
+  });
+  await downloads.pauseDownload(KEY);
+
+  expect(await rowsAtPublication).toMatchObject([
+    { status: { name: 'paused' } },
+  ]);
 });
 
 test('cancelling deletes the part file', async () => {

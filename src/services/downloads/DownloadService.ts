@@ -183,7 +183,10 @@ export class DownloadService {
     job: DownloadJob,
     signal: AbortSignal,
   ): Promise<void> {
-    await this.saveStatus(job, { name: 'running' });
+    this.publishStatus(job, { name: 'running' });
+    await writeDownload(this.dependencies.storage.database.orm, job, {
+      name: 'running',
+    });
     const { isLowBatteryMode } = this.dependencies.settings.store.getState();
     if (isLowBatteryMode && job.sizeBytes > LARGE_FILE_BYTES) {
       this.publishStatus(job, { name: 'waitingForBattery' });
@@ -241,9 +244,12 @@ export class DownloadService {
     this.store.setState({ downloads });
   }
 
+  /** Publishes after the write settles, so that a restart does not revert a published status. */
   private saveStatus(job: DownloadJob, status: DownloadStatus): Promise<void> {
-    this.publishStatus(job, status);
-    return writeDownload(this.dependencies.storage.database.orm, job, status);
+    const { orm } = this.dependencies.storage.database;
+    return writeDownload(orm, job, status).finally(() =>
+      this.publishStatus(job, status),
+    );
   }
 
   private publishStatus(
