@@ -189,6 +189,31 @@ describe('failures', () => {
     expect((await waitForRegion(app, 'failed')).failure).toBe('serverError');
   });
 
+  test('earlier rate limiting does not use up the retries for HTTP 500', async () => {
+    let status = 429;
+    const { app } = await startMapApp({
+      handleTile: (_request, response) => response.sendStatus(status),
+    });
+    await app.services.regions.addRegion('Park', PARK_BBOX);
+    for (const [backoffMs, nextStatus] of [
+      [2000, 429],
+      [4000, 429],
+      [8000, 500],
+    ]) {
+      await waitUntil(() => getRegionState(app).pauseReason === 'serverBusy');
+      status = nextStatus;
+      await app.clock.advanceTime(backoffMs);
+    }
+
+    expect(
+      await waitUntil(
+        () =>
+          getRegionState(app).pauseReason ??
+          getRegionState(app).regions[0].failure,
+      ),
+    ).toBe('serverBusy');
+  });
+
   test('tiles that the server lacks are counted as blank', async () => {
     const { app } = await startMapApp({
       handleTile: (request, response) =>

@@ -42,10 +42,15 @@ async function storeTile(
   return { key: getTileKey(tile), sizeBytes: bytes?.length ?? 0 };
 }
 
+function isServerError(error: unknown): boolean {
+  return error instanceof TileResponseError && error.status >= 500;
+}
+
 /** Returns null when `error` must fail the region. */
 function planRetry(
   error: unknown,
   retryCount: number,
+  serverErrorCount: number,
 ): { reason: PauseReason; delayMs: number } | null {
   const backoffMs = Math.min(
     FIRST_RETRY_DELAY_MS * 2 ** retryCount,
@@ -60,7 +65,7 @@ function planRetry(
   if (
     error instanceof TileResponseError &&
     (error.status === 429 ||
-      (error.status >= 500 && retryCount < MAX_SERVER_ERROR_RETRY_COUNT))
+      (isServerError(error) && serverErrorCount < MAX_SERVER_ERROR_RETRY_COUNT))
   ) {
     return {
       reason: 'serverBusy',
@@ -78,6 +83,7 @@ export async function downloadBatch(
 ): Promise<TileRecord[]> {
   const records = new Map<Tile, TileRecord>();
   let retryCount = 0;
+  let serverErrorCount = 0;
   while (records.size < tiles.length) {
     try {
       await runConcurrently(
@@ -85,14 +91,18 @@ export async function downloadBatch(
         async tile => {
           records.set(tile, await storeTile(dependencies, tile, signal));
           retryCount = 0;
+          serverErrorCount = 0;
         },
       );
     } catch (error) {
-      const retry = planRetry(error, retryCount);
+      const retry = planRetry(error, retryCount, serverErrorCount);
       if (!retry || signal.aborted) {
         throw error;
       }
       retryCount += 1;
+      if (isServerError(error)) {
+        serverErrorCount += 1;
+      }
       onBackoff(retry.reason);
       await waitBeforeRetry(dependencies, retry.delayMs, signal);
       onBackoff(null);
