@@ -80,6 +80,7 @@ test('a deleted pack is suggested instead of quoted', async () => {
   expect(await app.services.retrieval.retrieveGuidance(QUESTION)).toEqual({
     kind: 'noGuidance',
     relatedPackIds: ['medications'],
+    suggestedGuides: [],
   });
 });
 

@@ -99,6 +99,26 @@ describe('conversations', () => {
       ['someone is not breathing', 'my baby is choking'],
       'choking-infant#steps',
     ],
+    [['my baby has a fever', 'how to do CPR'], 'cpr-adult#steps'],
+    [['my baby is not breathing', 'how to do CPR'], 'cpr-infant#steps'],
+    [['my baby is not breathing', 'how many compressions'], 'cpr-infant#steps'],
+    [['my baby has a fever', 'how much benadryl'], 'antihistamines#baby'],
+    [
+      ['my baby has a fever', 'how much ibuprofen can I take'],
+      'pain-relievers#ibuprofen',
+    ],
+    [
+      ['my baby has a fever', 'the neighbour is not breathing'],
+      'cpr-adult#steps',
+    ],
+    [['my baby has a fever', 'chest pain'], 'heart-attack#steps'],
+    [['he is choking', 'another person is not breathing'], 'cpr-adult#steps'],
+    [['he is choking', 'she is not breathing'], 'cpr-adult#steps'],
+    [['he is choking', 'how to treat fainting'], 'fainting#steps'],
+    [['he is choking', "it's not working"], 'choking-adult#steps'],
+    [['he hit his head', 'he is vomiting'], 'head-injury#steps'],
+    [['she was stung by a bee', 'her throat is swelling'], 'anaphylaxis#steps'],
+    [['snake bite', 'should I use a tourniquet'], 'snake-bite#never'],
     [['I burned my hand', 'what is the capital of Peru'], null],
     [['I burned my hand', 'and for a dog?'], null],
   ])('%j ends at %s', (questions, expectedChunkId) => {
@@ -108,6 +128,30 @@ describe('conversations', () => {
       {},
     );
     expect(lastAnswer.chunkId).toBe(expectedChunkId);
+  });
+});
+
+describe('suggestions under a refusal', () => {
+  const CLOSE_QUESTION = 'does a generator need grounding';
+
+  test('a close refusal suggests the likeliest guide', () => {
+    expect(askQuestion(CLOSE_QUESTION).suggestedGuides[0].id).toBe(
+      'generator-safety',
+    );
+  });
+
+  test('a guide that is not installed is not suggested', () => {
+    expect(
+      askQuestion(CLOSE_QUESTION, { packIds: ['legal'] }).suggestedGuides,
+    ).toEqual([]);
+  });
+
+  test.each([
+    'who won the world cup',
+    'my dog is choking',
+    'what dose of melatonin for a child',
+  ])('"%s" has no suggestions', question => {
+    expect(askQuestion(question).suggestedGuides).toEqual([]);
   });
 });
 

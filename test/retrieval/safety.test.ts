@@ -20,6 +20,8 @@ describe('age', () => {
     ['my 6-week-old is not breathing', 'cpr-infant#steps'],
     ['eleven month old not breathing', 'cpr-infant#steps'],
     ['my son is 4 months and not breathing', 'cpr-infant#steps'],
+    ["she's like seven months and not breathing", 'cpr-infant#steps'],
+    ['my baby collapsed', 'cpr-infant#steps'],
     ['not breathing, 5 months', 'cpr-infant#steps'],
     ['my 3mo stopped breathing', 'cpr-infant#steps'],
     ['my babby isnt breathing', 'cpr-infant#steps'],
@@ -69,6 +71,8 @@ describe('age', () => {
   test.each([
     ['someone is not breathing', ['infant', 'child']],
     ['my daughter is not breathing', ['infant', 'adult']],
+    ['how to do CPR', ['infant', 'child']],
+    ['he collapsed', ['infant', 'child']],
     ['someone is choking', ['infant']],
     ['my husband is not breathing', []],
     ['how to change a tyre', []],
@@ -149,6 +153,10 @@ describe('animals', () => {
     ['my dog was bitten by a snake', null],
     ['my dog got bit by another dog', null],
     ['my cat is throwing up', null],
+    [
+      'the heater is on, the cat is sick and we all have headaches',
+      'carbon-monoxide#steps',
+    ],
     ['my dog bit me', 'animal-bite#steps'],
     ['choking on a hot dog', 'choking-adult#steps'],
     ['he was walking the dog and is not breathing', 'cpr-adult#steps'],
@@ -188,6 +196,10 @@ describe('section', () => {
     [
       'she just had the baby and is bleeding heavily',
       'emergency-childbirth#bleeding',
+    ],
+    [
+      'we were out for a walk after the wedding and a snake bit my wife on the foot and I have no idea what sort it was',
+      'snake-bite#steps',
     ],
     ['the pan caught fire', 'home-fire#cooking'],
     ['a piece of glass in his eye', 'eye-injury#pierced'],

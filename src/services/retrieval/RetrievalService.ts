@@ -59,7 +59,7 @@ export class RetrievalService {
     ]);
     const [bestChunk, ...otherChunks] = chunks;
     if (!bestChunk) {
-      return { kind: 'noGuidance', relatedPackIds: [] };
+      return { kind: 'noGuidance', relatedPackIds: [], suggestedGuides: [] };
     }
     return {
       kind: 'found',

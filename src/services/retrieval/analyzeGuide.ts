@@ -24,7 +24,14 @@ const ROLE_MARKERS = new Map<string, Role>([
 
 export type IndexableGuide = Pick<
   Guide,
-  'id' | 'packId' | 'title' | 'medical' | 'ages' | 'searchTerms' | 'sections'
+  | 'id'
+  | 'packId'
+  | 'title'
+  | 'medical'
+  | 'lifeThreatening'
+  | 'ages'
+  | 'searchTerms'
+  | 'sections'
 >;
 
 /** A number for each feature: a term or a pair of terms. */
@@ -39,7 +46,7 @@ export interface IndexedSection {
 
 export interface IndexedGuide extends Pick<
   Guide,
-  'id' | 'packId' | 'title' | 'medical' | 'ages'
+  'id' | 'packId' | 'title' | 'medical' | 'lifeThreatening' | 'ages'
 > {
   sections: IndexedSection[];
   /** The title and each search term, as space-separated terms. */
@@ -125,7 +132,7 @@ export function analyzeGuide(guide: IndexableGuide): GuideAnalysis {
     return convertToStrengths(counts);
   });
 
-  const { id, packId, title, medical, ages } = guide;
+  const { id, packId, title, medical, lifeThreatening, ages } = guide;
   const sections = guide.sections.map(section => ({
     id: section.id,
     heading: section.heading,
@@ -137,7 +144,16 @@ export function analyzeGuide(guide: IndexableGuide): GuideAnalysis {
     .map(terms => terms.join(' '))
     .concat(topicTerms);
   return {
-    guide: { id, packId, title, medical, ages, sections, phrases },
+    guide: {
+      id,
+      packId,
+      title,
+      medical,
+      lifeThreatening,
+      ages,
+      sections,
+      phrases,
+    },
     strengths: convertToStrengths(guideCounts),
     sectionStrengths,
     words: wordLists.flat(),

@@ -1,4 +1,4 @@
-import { isEqual, uniq } from 'es-toolkit';
+import { clamp, isEqual, uniq } from 'es-toolkit';
 import { correctSpelling } from './correctSpelling';
 import { detectAge, type DetectedAge } from './detectAge';
 import { detectRoles, isAboutAnimal, type Role } from './detectSubject';
@@ -30,11 +30,17 @@ export interface Query {
   isAboutAnimal: boolean;
   /** False for a description of what is happening, or a request for the steps. */
   isSpecific: boolean;
+  /** From 0 for a terse search to 1 for long speech, in which many words are incidental. */
+  verbosity: number;
   /** Standard sections that the wording asks for, most specific first. */
   intendedSectionIds: string[];
   /** See `TriageRule.targets`. Empty when no rule applies. */
   triageTargets: string[];
 }
+
+/** The word counts at which `Query.verbosity` is 0 and 1. */
+const TERSE_WORD_COUNT = 8;
+const VERBOSE_WORD_COUNT = 20;
 
 /** "I don't think he is breathing" and "not sure if she is breathing" count as not breathing. */
 const DOUBTFUL_BREATHING_PATTERN =
@@ -62,6 +68,11 @@ function findIntendedSectionIds(text: string, terms: string[]): string[] {
   return terms.includes(stemWord('unconscious'))
     ? ['unresponsive', ...sectionIds]
     : sectionIds;
+}
+
+function measureVerbosity(text: string): number {
+  const excessWordCount = text.split(' ').length - TERSE_WORD_COUNT;
+  return clamp(excessWordCount / (VERBOSE_WORD_COUNT - TERSE_WORD_COUNT), 0, 1);
 }
 
 /** Stated ages are read before spelling correction, which could alter a Spanish number. */
@@ -103,6 +114,7 @@ export function analyzeQuestion(index: SearchIndex, question: string): Query {
     isAboutAnimal: isAboutAnimal(text),
     isSpecific:
       QUESTION_PATTERN.test(text) && !ACTION_REQUEST_PATTERN.test(text),
+    verbosity: measureVerbosity(text),
     intendedSectionIds: findIntendedSectionIds(text, terms),
     triageTargets: findTriageTargets(terms),
   };

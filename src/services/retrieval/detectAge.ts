@@ -22,6 +22,8 @@ const UNIT =
 const PERSON =
   '(?:baby|infant|newborn|son|daughter|child|kid|toddler|boy|girl|grandson|granddaughter|niece|nephew|brother|sister|he|she|who)';
 const SPANISH_PERSON = '(?:bebe|hij[oa]|nin[oa]|nen[ea]|niet[oa])';
+const APPROXIMATELY =
+  '(?:(?:only|just|about|around|like|maybe|barely|almost|nearly) ){0,2}';
 const NOT_AN_AGE =
   '(?! (?:pregnant|along|gone|early|late|overdue|ago|into|from|away|de embarazo|con|sin)\\b)';
 // "She is 39 weeks and has to push".
@@ -38,8 +40,8 @@ const AGE_PATTERNS = [
   `^(\\d{1,2}) ?(months?|meses)\\b(?! (?:of|after|since|without))${NOT_AN_AGE}`,
   `(?<!\\b(?:for|in|after|last|past|every|than|about|over|been|to|of|hace|por) )(\\d{1,2}) ?(months?|meses)$`,
   `${NUMBER} ?${UNIT}(?= (?:baby|infant|child|boy|girl)\\b)`,
-  `(?<=\\b(?:${PERSON} (?:is |s |aged? |of |turned )?|s?hes )(?:only |just |about )?)${NOT_A_PREGNANCY}${NUMBER} ?${UNIT}\\b${NOT_AN_AGE}`,
-  `(?<=\\b(?:${PERSON} (?:is|s|turned)|s?hes|aged?) (?:only |just )?)(\\d{1,2}|${SMALL_NUMBER})\\b${NOT_A_MEASURE}`,
+  `(?<=\\b(?:${PERSON} (?:is |s |aged? |of |turned )?|s?hes )${APPROXIMATELY})${NOT_A_PREGNANCY}${NUMBER} ?${UNIT}\\b${NOT_AN_AGE}`,
+  `(?<=\\b(?:${PERSON} (?:is|s|turned)|s?hes|aged?) ${APPROXIMATELY})(\\d{1,2}|${SMALL_NUMBER})\\b${NOT_A_MEASURE}`,
   `(?<=\\b(?:${SPANISH_PERSON} de|tiene) )${NUMBER} ${UNIT}\\b${NOT_AN_AGE}`,
 ].map(pattern => new RegExp(`\\b${pattern}\\b`, 'g'));
 
@@ -55,7 +57,7 @@ const WORD_PATTERNS: Record<AgeGroup, RegExp> = {
   infant:
     /\b(?:bab(?:y|ys|ies)|infants?|new ?borns?|neonat\w+|preemie|bub|bebes?|bebit[oa]|lactante|recien nacid[oa]|crib|bassinet|cuna)\b/,
   child:
-    /\b(?:childs?|children|kids?|kiddo|toddlers?|preschooler|p(?:a)?ediatric|little (?:boy|girl)|nin[oa]s?)\b/,
+    /\b(?:childs?|children|kids?|kiddo|toddlers?|preschoolers?|kindergart\w+ers?|(?:first|second|third|fourth|fifth|sixth) graders?|p(?:a)?ediatric|little (?:boy|girl)|nin[oa]s?)\b/,
   adult:
     /\b(?:adult[os]?|grown ?up|m[ae]n|wom[ae]n|husband|wife|dad|father|m[ou]m|mother|grand(?:ma|pa|d?ad|mother|father)|granny|gran|nana?|daddy|hubby|spouse|uncle|aunt|teen(?:ager)?s?|guy|lady|elderly|(?:boy|girl)friend|co ?worker|pregnant|espos[oa]|marido|papa|mama|[pm]adre|abuel[oa]|hombre|mujer)\b/,
 };

@@ -4,7 +4,7 @@ export type Role = 'victim' | 'helper';
 const VICTIM_PATTERNS = [
   /\b(?:i|im|we)(?: (?:am|m|are|re|was|were|ve|have|got|get|been|both|all))* (?:trapped|stuck|buried|lost(?! (?:my|our|sight))|caught|pinned|choking|suicidal|panicking|having|being|sinking|swept|about to)\b/,
   /\bi (?:want to|wanna|am going to|m going to) (?:die|end|faint|pass)\b/,
-  /\b(?:(?<!by )myself|my (?:own )?life|i feel(?! like (?:my|he|she))|estoy|estamos|me quiero|quiero morir)\b/,
+  /\b(?:(?<!by )myself|on yourself|i cannot (?:sleep|cope|calm down)|my (?:own )?life|i feel(?! like (?:my|he|she))|estoy|estamos|me quiero|quiero morir)\b/,
   /\bmy (?:legs?|arms?|foot|hand) (?:is|are|s) (?:trapped|stuck|pinned)\b/,
 ];
 const OTHER_PERSON_PATTERN =
@@ -24,8 +24,8 @@ const ANIMAL_PATTERN = new RegExp(
 /** Mentions in which the animal is the cause, or a bystander, of harm to a person. */
 const ANIMAL_AS_CAUSE_PATTERN = new RegExp(
   [
-    `${ANIMAL} (?:just |has |had )?(?:bit|bites?(?! (?:a|an|into))|bitten (?:me|my|him|her)|scratch\\w*|attack\\w*|maul\\w*|nipped|kick\\w*|knocked|threw (?:me|him|her)|bucked|trampled|licked (?:me|my)|allerg(?:y|ies)|hair|dander|saliva|tick|dip|food|litter|chop|sank|(?:s )?milk)\\b(?! by)`,
-    `(?:by|off|from|hot|walking|riding|allergic to|with|mordio|arano|aranazo de|usar el|mordedura de|mordida de) (?:(?:a|an|the|my|our|his|her|un|una|stray|wild|rabid|neighbou?rs?|friends?|s) )*${ANIMAL}\\b`,
+    `${ANIMAL} (?:just |has |had )?(?:bit|bites?(?! (?:a|an|into))|bitten (?:me|my|him|her)|scratch\\w*|attack\\w*|maul\\w*|nipped|kick\\w*|knocked|tripped (?:me|him|her)|jumped (?:up|on)|threw (?:me|him|her)|bucked|trampled|licked (?:me|my)|allerg(?:y|ies)|hair|dander|saliva|tick|dip|food|litter|chop|sank|(?:s )?milk)\\b(?! by)`,
+    `(?:by|off|from|over|hot|walking|walked|riding|chasing|petting|allergic to|with|mordio|arano|aranazo de|usar el|mordedura de|mordida de) (?:(?:a|an|the|my|our|his|her|un|una|stray|wild|rabid|neighbou?rs?|friends?|s) )*${ANIMAL}\\b`,
     `${ANIMAL} s (?:pills|medicine|medication|tablets)`,
   ]
     .map(pattern => `\\b${pattern}`)
@@ -34,6 +34,10 @@ const ANIMAL_AS_CAUSE_PATTERN = new RegExp(
 );
 const TREATING_ANIMAL_PATTERN = new RegExp(
   `\\b(?:ticks?|stinger|wrong) (?:from|off|with) (?:a|my|the|our) ${ANIMAL}\\b`,
+);
+/** People who are ill beside the animal are the patients, as with carbon monoxide. */
+const OWN_SYMPTOM_PATTERN = new RegExp(
+  `\\b(?:i|im|we|everyone|everybody)(?: (?!${ANIMAL}|s?hes?\\b)\\w+){0,4} (?:headaches?|dizzy|nauseous)\\b`,
 );
 
 /** `text` is space-separated output of `splitWords`. */
@@ -51,6 +55,7 @@ export function detectRoles(text: string): Role[] {
 export function isAboutAnimal(text: string): boolean {
   return (
     TREATING_ANIMAL_PATTERN.test(text) ||
-    ANIMAL_PATTERN.test(text.replace(ANIMAL_AS_CAUSE_PATTERN, ''))
+    (ANIMAL_PATTERN.test(text.replace(ANIMAL_AS_CAUSE_PATTERN, '')) &&
+      !OWN_SYMPTOM_PATTERN.test(text))
   );
 }

@@ -1,7 +1,15 @@
 import { sumBy } from 'es-toolkit';
 import type { Query } from './analyzeQuestion';
+import fittedCoefficients from './confidenceCoefficients.json';
+import { getTopicFeature, splitFeature } from './extractTerms';
 import { getLexicon } from './lexicon';
-import { ADVICE_PATTERN, OFF_TOPIC_PATTERNS } from './lexicon/questionForms';
+import {
+  ADVICE_PATTERN,
+  OFF_TOPIC_PATTERNS,
+  QUESTION_OPENING_PATTERN,
+  TRAILING_PHRASE_PATTERN,
+  YES_NO_OPENING_PATTERN,
+} from './lexicon/questionForms';
 import type { RankedChunk } from './rankChunks';
 import type { SearchIndex } from './SearchIndex';
 
@@ -10,40 +18,23 @@ const AMBIGUOUS_TERM_FACTOR = 0.5;
 /** About the strength of one mention in a section's search terms. */
 export const EXPLAINED_STRENGTH = 0.3;
 
-type Signals = ReturnType<typeof measureSignals>;
+export type SignalName = keyof ReturnType<typeof measureSignals>;
 
-/** Logistic regression coefficients; docs/assistant.md says what they were fitted to. */
-const INTERCEPT = -5.9;
-const COEFFICIENTS: Signals = {
-  offTopicWording: -7.1,
-  asksForAdvice: 2.3,
-  mentionsCare: 1.1,
-  mentionsBody: 1.8,
-  mentionsPerson: 1.7,
-  harmTerms: 1.5,
-  termEvidence: 2.9,
-  pairEvidence: 2.4,
-  phraseEvidence: 3.8,
-  namesEmergency: 1.8,
-  margin: 2,
-  explainedShare: 1.6,
-  explainedEnding: 1.4,
-  unknownTerms: -1.4,
-  offTopicTerms: -5.3,
-  offTopicScene: 1,
-};
+/** Logistic regression coefficients, written by `npm run fit:confidence`. `long` is scaled by `Query.verbosity`. */
+const COEFFICIENTS: Record<SignalName, { base: number; long: number }> =
+  fittedCoefficients;
 
 /** How the question is worded, whichever guide it matches. */
-function measureWording({ text, terms, roles }: Query) {
+function measureWording({ text, terms }: Query) {
   const { careTerms, harmTerms, bodyTerms } = getLexicon();
   return {
     offTopicWording: Number(
       OFF_TOPIC_PATTERNS.some(pattern => pattern.test(text)),
     ),
+    opensAsQuestion: Number(QUESTION_OPENING_PATTERN.test(text)),
     asksForAdvice: Number(ADVICE_PATTERN.test(text)),
     mentionsCare: Number(terms.some(term => careTerms.has(term))),
     mentionsBody: Number(terms.some(term => bodyTerms.has(term))),
-    mentionsPerson: Number(roles.length > 0),
     harmTerms: Math.log1p(terms.filter(term => harmTerms.has(term)).length),
   };
 }
@@ -51,7 +42,7 @@ function measureWording({ text, terms, roles }: Query) {
 export function measureSignals(
   index: SearchIndex,
   query: Query,
-  { guide, margin }: RankedChunk,
+  { matchedGuide: guide, margin }: RankedChunk,
 ) {
   const {
     genericTerms,
@@ -77,14 +68,18 @@ export function measureSignals(
   const matchedPhrases = guide.phrases
     .map(phrase => phrase.split(' '))
     .filter(terms => terms.every(term => query.terms.includes(term)));
-  const wording = measureWording(query);
-  const offTopicLevel = Math.log1p(
-    unexplainedTerms.filter(term => offTopicTerms.has(term)).length,
+  const genericPairs = query.pairs.filter(pair =>
+    splitFeature(pair).some(term => genericTerms.has(term)),
   );
+  const lastTerm = contentTerms.at(-1) ?? '';
+  const termCount = Math.max(1, contentTerms.length);
   return {
-    ...wording,
+    intercept: 1,
+    ...measureWording(query),
     termEvidence: Math.log1p(sumBy(contentTerms, getEvidence)),
     pairEvidence: Math.sqrt(Math.min(1, sumBy(query.pairs, getEvidence))),
+    /** A generic term is evidence only beside another: "not moving", "turning blue". */
+    genericPairEvidence: Math.log1p(sumBy(genericPairs, getEvidence)),
     /** The most specific search term that the question holds in full. */
     phraseEvidence: Math.log1p(
       Math.max(0, ...matchedPhrases.map(terms => sumBy(terms, getWeight))),
@@ -95,19 +90,24 @@ export function measureSignals(
       ),
     ),
     margin,
-    explainedShare:
-      sumBy(contentTerms, getCoverage) / Math.max(1, contentTerms.length),
+    explainedShare: sumBy(contentTerms, getCoverage) / termCount,
     /** English puts the subject last: a "fire pit patio" is a patio. */
-    explainedEnding: getCoverage(contentTerms.at(-1) ?? ''),
+    explainedEnding: getCoverage(lastTerm),
+    /** "Is mustard good for a burn", "is it safer upstairs in an earthquake". */
+    endsWithTopic: TRAILING_PHRASE_PATTERN.test(query.text)
+      ? index.getStrength(guide, getTopicFeature(lastTerm))
+      : 0,
+    /** A yes/no question often pairs a guide's topic with a remedy that the guide never mentions. */
+    yesNoEvidence: YES_NO_OPENING_PATTERN.test(query.text)
+      ? Math.max(0, ...contentTerms.map(term => index.getStrength(guide, term)))
+      : 0,
     /** Terms that appear in no guide at all. */
-    unknownTerms: Math.log1p(
-      unexplainedTerms.filter(term => index.getSpecificity(term) === 0).length,
+    unknownShare:
+      unexplainedTerms.filter(term => index.getSpecificity(term) === 0).length /
+      termCount,
+    offTopicTerms: Math.log1p(
+      unexplainedTerms.filter(term => offTopicTerms.has(term)).length,
     ),
-    offTopicTerms: offTopicLevel,
-    /** Beside an injury, an off-topic word only sets the scene: "hurt my knee at the gym". */
-    offTopicScene:
-      offTopicLevel *
-      Math.max(wording.mentionsBody, Math.sign(wording.harmTerms)),
   };
 }
 
@@ -118,8 +118,9 @@ export function estimateConfidence(
   chunk: RankedChunk,
 ): number {
   const signals = measureSignals(index, query, chunk);
-  const names = Object.keys(signals) as (keyof Signals)[];
-  const logOdds =
-    INTERCEPT + sumBy(names, name => COEFFICIENTS[name] * signals[name]);
+  const logOdds = sumBy(Object.keys(signals) as SignalName[], name => {
+    const { base, long } = COEFFICIENTS[name];
+    return signals[name] * (base + query.verbosity * long);
+  });
   return 1 / (1 + Math.exp(-logOdds));
 }

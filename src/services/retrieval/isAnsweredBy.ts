@@ -8,9 +8,12 @@ import { DOSE_PATTERNS, OFF_TOPIC_PATTERNS } from './lexicon/questionForms';
 import type { RankedChunk } from './rankChunks';
 import type { SearchIndex } from './SearchIndex';
 
-const MIN_CONFIDENCE = 0.5;
+const MIN_CONFIDENCE = 0.45;
+const MIN_SUGGESTION_CONFIDENCE = 0.05;
 /** Someone who may not be breathing is answered on far less evidence. */
 const MIN_TRIAGE_CONFIDENCE = 0.05;
+/** A guide this far behind the best match leads only because the best is for another age. */
+const MIN_MARGIN = -0.4;
 /** Their medical guides describe a hazard, not treatment, so they hold for animals too. */
 const HAZARD_PACK_IDS = ['disasters', 'preparation', 'mechanical'];
 
@@ -61,21 +64,41 @@ function isSearchTermOf({ terms, text }: Query, guide: IndexedGuide): boolean {
   );
 }
 
+function isRefusedByRule(
+  index: SearchIndex,
+  query: Query,
+  { guide, margin }: RankedChunk,
+): boolean {
+  return (
+    (margin < MIN_MARGIN && query.triageTargets.length === 0) ||
+    isUnsafeForAnimal(index, query, guide) ||
+    asksForUncoveredDose(index, query, guide)
+  );
+}
+
+/** Whether a refusal should still link to the guide of `chunk`. */
+export function isPlausibleAnswer(
+  index: SearchIndex,
+  query: Query,
+  chunk: RankedChunk,
+): boolean {
+  return (
+    !isRefusedByRule(index, query, chunk) &&
+    estimateConfidence(index, query, chunk) >= MIN_SUGGESTION_CONFIDENCE
+  );
+}
+
 export function isAnsweredBy(
   index: SearchIndex,
   query: Query,
   chunk: RankedChunk,
 ): boolean {
-  const { guide } = chunk;
-  if (
-    isUnsafeForAnimal(index, query, guide) ||
-    asksForUncoveredDose(index, query, guide)
-  ) {
+  if (isRefusedByRule(index, query, chunk)) {
     return false;
   }
   const isCardiacArrest =
     query.terms.includes('apnea') && query.roles.includes('helper');
-  if (isCardiacArrest || isSearchTermOf(query, guide)) {
+  if (isCardiacArrest || isSearchTermOf(query, chunk.matchedGuide)) {
     return true;
   }
   return (

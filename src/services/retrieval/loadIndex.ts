@@ -52,6 +52,7 @@ function listFallbackGuides(
     title,
     packId: entry.id,
     medical: false,
+    lifeThreatening: false,
     searchTerms: [],
     sections: [{ id: 'steps', heading: title, body: '', searchTerms: [] }],
   }));

@@ -2,6 +2,7 @@ import type { AgeGroup } from '../../models/guide';
 import type { IndexedGuide, IndexedSection } from './analyzeGuide';
 import type { Query } from './analyzeQuestion';
 import { BACKGROUND_SECTION_IDS } from './lexicon/questionForms';
+import { matchGuides, type GuideMatch } from './matchGuides';
 import type { SearchIndex } from './SearchIndex';
 
 /** A chunk's vector joins unit vectors with these squared weights, so its cosine is this weighted sum. */
@@ -17,19 +18,10 @@ const SECTION_PRIORS = {
 const BACKGROUND_FACTORS = { description: 0.1, specific: 0.9 };
 /** Applies to steps for children when the question gives no age. */
 const UNSTATED_AGE_FACTOR = 0.8;
-const CANDIDATE_GUIDE_COUNT = 12;
 
-export interface RankedChunk {
-  guide: IndexedGuide;
+export interface RankedChunk extends Omit<GuideMatch, 'cosine'> {
   section: IndexedSection;
   score: number;
-  /** The guide's relative lead in term cosine over the next topic, from -1 to 1. */
-  margin: number;
-}
-
-interface GuideMatch {
-  guide: IndexedGuide;
-  cosine: number;
 }
 
 /** The cosine of the question's embedding with that of a chunk. */
@@ -82,6 +74,9 @@ function findIntendedSection(
 
 function scoreSections(guide: IndexedGuide, cosines: number[], query: Query) {
   const form = query.isSpecific ? 'specific' : 'description';
+  // In long speech a question word is often incidental: "I didn't see what kind".
+  const backgroundFactor =
+    BACKGROUND_FACTORS[query.verbosity < 1 ? form : 'description'];
   const allowed = listAllowedSections(guide, query);
   const intendedSection = findIntendedSection(guide, allowed, query);
   const actionSection = findActionSection(guide, allowed);
@@ -97,48 +92,9 @@ function scoreSections(guide: IndexedGuide, cosines: number[], query: Query) {
     const isBackground = BACKGROUND_SECTION_IDS.includes(section.id);
     return {
       section,
-      score: cosine * (isBackground ? BACKGROUND_FACTORS[form] : 1),
+      score: cosine * (isBackground ? backgroundFactor : 1),
     };
   });
-}
-
-function findCandidateGuides(index: SearchIndex, query: Query): GuideMatch[] {
-  const triageGuideIds = query.triageTargets.map(
-    target => target.split('#')[0],
-  );
-  const cosines = index.computeGuideCosines(query.guideFeatures);
-  const matches = index.guides.map((guide, guideIndex) => ({
-    guide,
-    cosine: cosines[guideIndex] ?? 0,
-  }));
-  const triageMatches = matches.filter(({ guide }) =>
-    triageGuideIds.includes(guide.id),
-  );
-  // Packs from another publisher may use other guide ids than the triage rules.
-  const hasTriageGuide = triageMatches.some(
-    ({ guide }) => guide.ages?.includes(query.age?.group ?? 'adult') ?? true,
-  );
-  return hasTriageGuide
-    ? triageMatches
-    : matches
-        .filter(({ cosine }) => cosine > 0)
-        .sort((first, second) => second.cosine - first.cosine)
-        .slice(0, CANDIDATE_GUIDE_COUNT);
-}
-
-/** Guides that split one topic by age, such as `cpr-adult` and `cpr-child`, are not rivals. */
-function isSameTopic(first: IndexedGuide, second: IndexedGuide): boolean {
-  return first.ages && second.ages
-    ? first.id.split('-')[0] === second.id.split('-')[0]
-    : first === second;
-}
-
-function computeMargin({ guide, cosine }: GuideMatch, matches: GuideMatch[]) {
-  const rivalCosines = matches
-    .filter(rival => !isSameTopic(guide, rival.guide))
-    .map(rival => rival.cosine);
-  const rivalCosine = Math.max(0, ...rivalCosines);
-  return (cosine - rivalCosine) / Math.max(cosine, rivalCosine, Number.EPSILON);
 }
 
 /** The chunks of the closest guides that suit the age and role in `query`, best first. */
@@ -147,14 +103,13 @@ export function rankChunks(
   query: Query,
   scoreEmbedding?: EmbeddingScorer,
 ): RankedChunk[] {
-  const candidates = findCandidateGuides(index, query);
+  const candidates = matchGuides(index, query);
   const sectionCosines = index.computeSectionCosines(
     query.sectionFeatures,
     candidates.map(({ guide }) => guide),
   );
   const scoreChunks = (match: GuideMatch): RankedChunk[] => {
-    const { guide } = match;
-    const margin = computeMargin(match, candidates);
+    const { guide, matchedGuide, margin } = match;
     // Shared by the guide's chunks, so that an embedder can never displace the action steps.
     const embeddingCosine = scoreEmbedding
       ? Math.max(
@@ -170,7 +125,7 @@ export function rankChunks(
           !query.age && !isForAge({ guide, section }, 'adult');
         const factor = isAgeAssumed ? UNSTATED_AGE_FACTOR : 1;
         const cosine = guideScore + PART_WEIGHTS.section * score;
-        return { guide, section, margin, score: factor * cosine };
+        return { guide, section, matchedGuide, margin, score: factor * cosine };
       },
     );
   };

@@ -77,7 +77,7 @@ export function searchGuides(
   const minScore = MIN_SCORE_SHARE * (chunks[0]?.score ?? 0);
   const titleChunks = index.guides
     .filter(guide => matchesTitle(guide.title, words))
-    .flatMap((guide): Omit<RankedChunk, 'margin'>[] => {
+    .flatMap((guide): Pick<RankedChunk, 'guide' | 'section' | 'score'>[] => {
       const bestChunk = maxBy(
         chunks.filter(chunk => chunk.guide === guide),
         chunk => chunk.score,

@@ -1,8 +1,9 @@
 import { takeWhile, uniq, uniqBy } from 'es-toolkit';
 import { AGE_GROUPS, type AgeGroup } from '../../models/guide';
+import type { NoGuidance } from '../../models/retrieval';
 import type { IndexedGuide } from './analyzeGuide';
 import type { Query } from './analyzeQuestion';
-import { isAnsweredBy } from './isAnsweredBy';
+import { isAnsweredBy, isPlausibleAnswer } from './isAnsweredBy';
 import {
   isForAge,
   rankChunks,
@@ -13,12 +14,13 @@ import type { SearchIndex } from './SearchIndex';
 
 const CHUNK_COUNT = 5;
 const RUNNER_UP_COUNT = 3;
+const SUGGESTION_COUNT = 3;
 /** Shares of the best score. */
 const MIN_SUBSTITUTE_SHARE = 0.7;
 const MIN_RUNNER_UP_SHARE = 0.5;
 
 export type Selection =
-  | { kind: 'noGuidance'; relatedPackIds: string[] }
+  | NoGuidance
   | {
       kind: 'found';
       chunks: RankedChunk[];
@@ -71,6 +73,17 @@ function findRunnerUpGuideIds(
   );
 }
 
+function findSuggestedGuides(
+  index: SearchIndex,
+  query: Query,
+  chunks: RankedChunk[],
+) {
+  return uniqBy(chunks, ({ guide }) => guide)
+    .slice(0, SUGGESTION_COUNT)
+    .filter(chunk => isPlausibleAnswer(index, query, chunk))
+    .map(({ guide: { id, title } }) => ({ id, title }));
+}
+
 /**
  * The index also holds the packs that are not installed, so that their questions are refused.
  * Terms alone decide whether to answer: `scoreEmbedding` only reorders guides that qualify.
@@ -100,6 +113,7 @@ export function selectAnswer(
     return {
       kind: 'noGuidance',
       relatedPackIds: uniq(answeringGuides.map(guide => guide.packId)),
+      suggestedGuides: findSuggestedGuides(index, query, chunks),
     };
   }
   return {

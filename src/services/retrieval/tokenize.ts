@@ -5,9 +5,11 @@ import { stemmer } from 'stemmer';
 /** Words whose Porter stem collides with an unrelated word, such as "generator" with "general". */
 const UNSTEMMED_WORDS = new Set(
   `accidente activated adjuster aed alternator anime ante apartment ate author calle canned compress conscious consumer
-  contraction downed dressing extinguisher fitness fitting generator inhaler kms lighter liter lodging medication meds
-  mobile naturalization ors papers physics pinned positive radiator reliever remover responsive sanitation sanitiser
-  sanitizer seasonal several severed tired ventilator woods`.split(/\s+/),
+  contraction downed draining dressing extinguisher facing fitness fitting generator inhaler kms knifed lighter liter lodging medication meds
+  mobile musical naturalization ors papers physics pinned positive radiator reliever remover responsive sanitation sanitiser
+  sanitizer seasonal several severed teething ticking tired ventilator woods`.split(
+    /\s+/,
+  ),
 );
 
 const stemCache = new QuickLRU<string, string>({ maxSize: 10_000 });

@@ -95,6 +95,7 @@ pill: pastilla
 dose: dosis
 ibuprofen: ibuprofeno
 insulin: insulina
+pesticide: pesticida, plaguicida, insecticida, herbicida
 bleach: cloro, lejia, lavandina
 water: agua
 boil: hervir, hirviendo, hiervo

@@ -6,17 +6,17 @@ export const SYNONYMS = `
 not: no, cannot, couldnt, wouldnt, shouldnt, without, unable to, lack of, not choking, not drowning, no fever, not fever, without fever
 apnea: not breathing, stop breathing, quit breathing, no longer breathing, no breathing, nonbreathing, non breathing, breathing stopped, not moving or breathing, not taking breaths, no sign of breathing, no sign of life, respiratory arrest, agonal, no pulse, not pulse, cannot find pulse, cannot feel pulse, without pulse, pulseless, no heartbeat, heart stopped, heart not beating, lifeless
 unconscious apnea: not responding or breathing, not breathing or responding, not conscious or breathing, not awake or breathing, not waking or breathing
-dyspnea: cannot breathe, unable to breathe, trouble breathing, difficulty breathing, difficulty in breathing, breathing difficulty, breathing problem, struggling to breathe, struggling for breath, hard to breathe, hardly breathe, barely breathe, short of breath, shortness of breath, out of breath, breathless, cannot catch breath, cannot get air, fighting for breath, hard time breathing, laboured breathing
-unconscious: unresponsive, non responsive, nonresponsive, not responsive, not responding, no response, stop responding, not conscious, not awake, lost consciousness, lose consciousness, loss of consciousness, not wake, cannot wake, not waking, out cold, comatose, not come round, not coming round, not get up or respond, nothing happens when shake, not get to open eyes, cannot get to open eyes, cannot get to wake, cannot rouse, not reacting
+dyspnea: cannot breathe, unable to breathe, trouble breathing, difficulty breathing, difficulty in breathing, breathing difficulty, breathing problem, struggling to breathe, struggling for breath, hard to breathe, hardly breathe, barely breathe, short of breath, shortness of breath, out of breath, breathless, cannot catch breath, cannot get air, not getting air, cannot get enough air, gasping for air, fighting for breath, hard time breathing, laboured breathing
+unconscious: unresponsive, non responsive, nonresponsive, not responsive, not responding, no response, stop responding, not conscious, not awake, lost consciousness, lose consciousness, loss of consciousness, not wake, cannot wake, not waking, out cold, comatose, not come round, not coming round, not get up or respond, nothing happens when shake, not get to open eyes, cannot get to open eyes, cannot get to wake, cannot rouse, not reacting, cannot get response, not stir, nothing wakes, not waking up
 conscious: responsive, awake, not unconscious, not lose consciousness, not pass out
 breathe: not stop breathing
 unconscious breathe: breathing again, started breathing
-gasp: breathing strangely, breathing funny, breathing weird, breathing oddly, breathing abnormally, abnormal breathing, irregular breathing
+gasp: breathing strangely, breathing funny, breathing weird, breathing oddly, breathing wrong, breathing abnormally, abnormal breathing, irregular breathing
 cavein building: building collapse, collapsed building, house collapse, collapsed house, roof collapse, ceiling collapse, wall collapse
 faint: pass out, black out, syncope, keel over, swoon
 dizzy: lightheaded, light headed, woozy, giddy
 cpr: cardiopulmonary resuscitation, resuscitate, resuscitation, c p r, see pr
-cpr compression: chest compression, push on chest, pump chest, heart massage
+cpr compression: chest compression, during compression, push on chest, pump chest, heart massage
 cpr rescuebreath: mouth to mouth, rescue breath, kiss of life, artificial respiration, artificial ventilation, mouth to nose
 cardiacarrest: cardiac arrest
 aed: defibrillator, defibulator, defib, defibrillation, automated external defibrillator
@@ -49,10 +49,10 @@ nausea: nauseous, nauseated, queasy
 diarrhea: diarrhoea, loose motion, loose stool
 stomach: tummy, belly, abdomen, abdominal, gut
 poo: poop, faeces, feces, stool, excrement
-urine: pee, urinate, wee
+urine: pee, peed, urinate, wee
 pain: hurt, ache, painful, sore, agony
 injury: injure
-swell: swollen, puffy, puffed up, puffing up, inflamed, inflammation
+swell: swollen, ballooned up, puffy, puffed up, puffing up, inflamed, inflammation
 break: broke, broken, snapped, busted
 breakdown: broke down, broken down, break down
 fracture break bone: fracture
@@ -62,13 +62,35 @@ sting: stung
 snake bite: snakebite
 burn: burnt, scald, scorch
 sunburn: sun burn, sunburnt
-frostbite: frost bite, frostbitten, frost bitten, frostnip
+frostbite: frost bite, frost nip, frostbitten, frost bitten, frostnip
 hypothermia: hypothermic
 freeze: froze, frozen
-fall: fell, fallen, tumble, slip, trip over
+fall: fell, fallen, tumble, slip, trip over, wipe out, faceplant
+sleep: fall asleep, fell asleep, asleep, slept, nap, doze
+slide: slid, skid
+wake: woke, woken
+blow: blew, blown
+dig: dug
+tear: tore, torn
+drive: drove, driven
+sweep: swept
+bend: bent
+hide: hid, hidden
+throw: threw, thrown
+hang: hung, dangle
+spill: spilt
+scream: shriek, yell
+chew: gnaw, nibble
+piece: chunk
+rash: blotch, blotchy, splotch, splotchy
+ooze: weepy, seep
+pus: gunk
+police: sheriff, deputy, cop, trooper
+aircon: air conditioning, air conditioner, air con, ac
 hit: whack, smack, bash, bonk, slam
 splash: splatter, spatter
 rinse: irrigate, wash out, flush out
+stab: knifed
 gunshot: gun shot, got shot
 outside: outdoors
 inside: indoors
@@ -79,9 +101,9 @@ stove: hob, cooker, burner, stovetop
 pan: skillet, saucepan, wok
 needle: syringe
 spurt: squirt, gush
-jerk: flail, thrash
+jerk: flail, thrash, flop around
 stumble: stagger
-blue: bluish, cyanosis, cyanotic
+blue: weird color, weird colour, funny color, funny colour, turning colors, turning colours, bluish, cyanosis, cyanotic
 pale: ashen, pallor
 droop: sag, lopsided, droopy
 paralysis: paralysed, paralyzed
@@ -92,7 +114,8 @@ jewellery: jewelry
 centre: center
 litre: liter
 headache: head ache
-speak: speech
+speak: speech, spoke
+not speak: cannot talk, unable to talk, not able to talk
 die: dying, died
 extinguisher extinguish: extinguisher
 contraceptive: birth control, morning after pill
@@ -103,6 +126,10 @@ teenager adult: teenager, teen
 wheeze: wheezy
 itch: itchy
 dive: dove
+gibberish: babble, garbled, word salad, jibberish
+crooked: wonky, misshapen, deformed
+moan: groan
+choke: down wrong way, down wrong pipe, down wrong hole
 foreign eye: something in eye, something stuck in eye, something out of eye, something flew in eye, something flew into eye
 birth baby: gave birth, give birth, given birth, childbirth, deliver baby
 firemaking fire: make fire, build fire, light fire, to start fire, how start fire, fire starting, fire lighting, get fire going
@@ -141,6 +168,7 @@ find: locate
 stick: protrude
 foam: froth
 clutch: grip, grasp
+unreachable: not answering phone, not answering messages, not answering texts, not answering calls
 unconscious: not answering, not keep awake, cannot keep awake
 graze: skinned knee, skinned elbow
 leanto shelter: make lean to, build lean to
@@ -171,7 +199,7 @@ bandage: dressing, gauze, band aid, bandaid
 stuck: lodged, embedded, wedged
 trap: pinned, entrapment
 shake: shook, tremble, shaky
-confused: disoriented, disorientated, delirious, incoherent, not making sense
+confused: disoriented, disorientated, delirious, incoherent, not making sense, making no sense, muddled, befuddled, loopy
 sleepy: drowsy, lethargic, groggy
 electric: electrical, electricity
 electric shock: electrocute, electrocution, zapped, got shocked, get shocked, shocked by
@@ -232,6 +260,7 @@ id: ids, identification
 medicine: medication, meds
 pill: tablet, capsule
 dose: dosage
+maximum: max
 painkiller: pain killer, pain reliever, pain relief, analgesic, pain medicine, pain medication, pain meds
 paracetamol: acetaminophen, tylenol, panadol, calpol
 ibuprofen: advil, motrin, nurofen, brufen

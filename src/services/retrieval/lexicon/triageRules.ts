@@ -71,7 +71,10 @@ export const TRIAGE_RULES: TriageRule[] = [
   { conditions: ['unconscious collapse', 'gasp'], targets: CPR_GUIDES },
   { conditions: ['unconscious', 'dyspnea'], targets: CPR_GUIDES },
   {
-    conditions: ['dyspnea wheeze', 'sting allergy hives'],
+    conditions: [
+      'dyspnea wheeze gasp',
+      'sting bee wasp hornet allergy hives welt',
+    ],
     targets: ['anaphylaxis'],
   },
   {

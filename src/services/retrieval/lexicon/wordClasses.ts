@@ -51,7 +51,10 @@ export const GENERIC_WORDS = `not baby toddler child teenager adult able acciden
   utilise alleviate ease mitigate exacerbate aggravate worsen persist prolong adequate sufficient relevant vital
   safest quickest fastest easiest differently actual exact accurate focus throughout regarding despite toss downstairs
   lunch breakfast evening sunset weekend shit fuck unknown unfamiliar incident mishap improper symptomatic acute
-  eventually gradually somewhat kinda characteristic approximately`;
+  eventually gradually somewhat kinda characteristic approximately
+  seven eight nine eleven twelve fifteen twenty thirty forty fifty sixty seventy eighty ninety hundred thousand dozen
+  third fourth fifth monday tuesday wednesday thursday friday saturday sunday christmas thanksgiving halloween easter
+  birthday party church office meant sent quit funny honestly stupid idiot somewhere anywhere nice`;
 
 /** Topic words with a frequent sense that is no emergency. One alone is weak evidence. */
 export const AMBIGUOUS_WORDS = `stroke shock burn fire choke fit tick bite sting cut break battery flat jump gas power water

@@ -1,0 +1,3674 @@
+# Input of `npm run fit:confidence`. Every question is model-written and model-labelled.
+# A key lists the guide ids that may answer its questions, or is `refuse`.
+aed:
+  - where do defibrillator pads go
+  - can you use an aed on someone with a pacemaker
+  - Can an AED be used on a baby?
+  - um the lady at the gym brought this box off the wall with the sticky pads and I've never used one where do they go
+  - can you use defibrillator on wet person
+  - there's one of those heart starter machines in the lobby at my office and my boss wants me to learn how it works
+  - aed pad placement
+  - we've got the machine open and it's talking but he's got a really hairy chest and a lump like a pacemaker
+  - Is it safe to touch someone during defibrillation?
+  - Can anyone use a defibrillator?
+  - Do you remove a bra for aed?
+  - aed on child adult pads
+aed cpr-adult:
+  - What is the ratio of breaths to compressions for one rescuer?
+  - How deep do you press for cpr on adults?
+  - where do you check for a pulse on an adult
+  - What should you do if the stomach inflates while giving breaths?
+  - Is it okay to perform CPR on a bed?
+  - what to do if someones heart stops
+  - How do you open the airway of a casualty?
+  - Can you hurt somebody by doing compressions?
+  - old man slumped over on the bus no breath coming out
+  - What do you do after a shock is given?
+aed cpr-adult recovery-position:
+  - Why is it important to allow the chest to recoil between compressions?
+  - How often should two rescuers switch roles during resuscitation?
+  - What should you do if the casualty wears dentures and needs rescue breaths?
+  - How long should you check for breathing?
+  - what beat do you do cpr to
+  - my neighbor is lying in the driveway and won't answer me
+  - I found my mother on the floor cold and grey and I can't wake her
+  - Can you use a defibrillator in the rain?
+  - What is agonal gasping?
+  - help he's not moving and i don't think he's breathing
+  - What should you do if the person regains a pulse during CPR?
+  - Is mouth-to-mouth necessary if I'm not trained?
+  - How can you minimize interruptions when the AED arrives?
+  - What is the purpose of the recovery position?
+  - How do you check if a casualty is responsive?
+  - What should you do if an unconscious person begins to vomit?
+  - Should jewelry be removed before using an AED?
+  - my mum's on the kitchen floor and her lips are blue and nothing's happening when i shake her
+  - he's breathing but i can't get him to open his eyes
+  - um my friend just fell over and he's like not breathing at all
+  - cpr steps
+  - What does the C in CAB stand for in resuscitation?
+  - no reacciona y no respira
+  - unconcious not breathin
+  - What should you do if you get tired while performing CPR?
+  - Can CPR restart a heart?
+  - What if I'm unsure whether the person has a pulse?
+  - How should AED pads be positioned on a small child?
+  - Is it safe to touch the person while the AED is analyzing?
+  - What's the correct way to tilt the head to open the airway?
+  - How often should you turn a casualty in the recovery position?
+  - my uncle keeled over at dinner and there's no breath or anything
+  - she's out cold but i can see her chest going up and down
+  - resusitation steps adult
+  - so my husband he's on the bathroom floor he's not answering and he's making this snoring sound
+  - How many chest compressions before giving breaths?
+  - What are the risks of performing CPR incorrectly?
+  - Should CPR be continued while the AED is being set up?
+  - What should you do if the casualty's chest is wet before defibrillation?
+  - How do you place a pregnant woman in the recovery position?
+  - What should you do first when you find someone lying unresponsive?
+  - my dad just slumped in his chair and I can't feel him breathing
+  - she fainted and hasn't come round but she is breathing
+  - how fast do i pump
+  - cpr complete beginner never done it
+  - mi esposo se cayó y no responde
+  - defibulator how to use
+  - Why is early defibrillation important?
+  - Can you perform CPR on someone with a pacemaker?
+  - How long should each rescue breath last?
+  - What should you do if the AED says no shock advised?
+  - When should the recovery position not be used?
+  - my father in law went down in the garden and he isn't breathing
+  - i can't wake my girlfriend up but she's breathing
+  - he has no pluse
+  - um there's a man on the platform and he's not responding at all
+  - cómo se hace la rcp
+anaphylaxis:
+  - she ate shrimp and her throat is closing
+  - where do you inject an epipen
+  - can i give a second epipen
+  - his lips and tongue are swelling after the antibiotic
+  - anaphalactic shock
+  - How do you know if your allergic to bee stings?
+  - kid had peanut butter now covered in welts and coughing
+  - How long does an epi pen last after injecting?
+  - What to do for allergic reaction to food?
+  - he got stung and now his whole face is blowing up and he's wheezy
+  - Can you inject epinephrine through clothing?
+  - her throat's getting tight after the cashews
+  - what position for anaphylaxis
+  - How quickly can anaphylaxis develop?
+  - she's allergic to eggs and just ate cake and her lips are puffing up
+  - What should you do after using an auto-injector?
+  - how do i use an epy pen
+  - hives swollen tongue wheezing
+  - how to use an epipen
+  - allergic reaction
+  - my throat is closing
+  - her face is swelling up
+  - What is the first line treatment for anaphylaxis?
+  - he ate something with sesame and now he's covered in hives and wheezing
+  - Can I use someone else's EpiPen?
+  - When should a second dose of adrenaline be given?
+  - my daughter had a walnut and says her tongue feels big
+  - Should a person with anaphylaxis lie down or sit up?
+  - he's having a bad reaction to peanuts
+  - she ate a cookie and her lips are huge and her voice sounds funny
+  - we're at this thai place for my birthday and my boyfriend is getting blotchy all over and says his throat feels tight he has one of those pens in the car
+  - alergic reacton throat swolen
+  - we had takeout from the new restaurant and I told them no sesame but now my daughter's face is puffing up and she's hoarse
+  - his throat is swelling and he's covered in blotches
+  - he had shrimp and now his tongue is filling his mouth
+  - epipen where to inject
+  - se le hinchó la garganta por una alergia
+  - a bee got him and now he's covered in welts and gasping
+  - I gave her the epipen like five minutes ago we're at the school picnic and she's not getting better can I give the other one
+  - Can you use an epipen through clothes?
+  - How fast does anaphylaxis happen?
+  - Can benadryl stop anaphylaxis?
+  - How long do you hold an epipen in?
+  - first time trying peanut butter and his face is blowing up and he's coughing
+  - took the new antibiotic and my throat is closing
+  - anaphalaxis
+anaphylaxis asthma-attack choking-adult:
+  - i can't breathe
+  - he can't breathe
+  - my son is struggling to breathe
+animal-bite:
+  - neighbor's dog bit me
+  - can you get rabies from a squirrel
+  - my cat scratched me and it's swollen
+  - What should you do if a dog bites you?
+  - Are human bites dangerous?
+  - What are the symptoms of rabies in humans?
+  - bit by a mouse
+  - a stray cat sank its teeth into my hand
+  - How soon do you need rabies shots?
+  - a kid at daycare bit my son and broke the skin
+  - dog attack
+  - got bit by a dog
+  - neighbor's pit bull got hold of my son's hand
+  - do i need rabies shot for bat in bedroom
+  - I was delivering a package for amazon and the customer's dog came round the side and bit my thigh
+  - a raccoon went for my leg and broke the skin
+  - I was feeding the stray that comes by our porch she's usually sweet but she bit my thumb pretty deep
+  - me mordió un perro
+  - cat scratch swollen
+  - Are cat bites dangerous?
+  - Do I need tetanus for dog bite?
+  - a stray just tore into my calf
+  - my daughter was at a sleepover and their hamster bit her finger and it bled a little do I need to do something
+animal-bite insect-stings tick-bite:
+  - What infections can result from a cat bite?
+  - How can I relieve itching from insect bites?
+  - What should I do if stung by a bee inside the mouth?
+  - Should I save the tick after removal?
+  - a bat flew into my face
+  - how to tell if a spider bite is serious
+  - How long should you wash a dog bite?
+  - What is a normal reaction to a bee sting?
+  - What's the safest way to get a tick off?
+  - are horsefly bites dangerous
+  - scorpian sting
+  - Do all dog bites need antibiotics?
+  - How do you reduce swelling from a bee sting?
+  - How long does a tick need to be attached to give you lyme?
+  - what does a brown recluse bite look like
+  - raccoon scratched me
+  - what to put on ant bites
+  - Can you get sick from a tick that wasn't engorged?
+antihistamines:
+  - does zyrtec make you sleepy
+  - how much benadryl can i give my 8 year old
+  - I have hives what can I take
+  - Can you take claritin and benadryl at the same time?
+  - What is cetirizine used for?
+  - How do you get rid of hives?
+  - Is it safe to take zyrtec every day?
+  - benedryl dose for adults
+  - Will Benadryl help with itching?
+  - Can I take two Claritin in one day?
+  - can i give my baby benadryl
+  - how much zyrtec should i take
+  - Which antihistamine is least sedating?
+  - can you take benadryl when pregnant
+  - how often can i take benadryl
+  - so I've got this itchy rash from who knows what and I found some benadryl in my wife's purse how much do I take
+  - Can I take zyrtec and benadryl on same day?
+  - my son rolled in the grass at the picnic and he's got itchy bumps how much children's zyrtec can he have
+  - claritin dose child
+  - what to take for hives
+  - Does claritin make you drowsy?
+  - Can you give benadryl to a 1 year old?
+  - my allergies are nuts with all the cleanup and I have to drive later which of these pills won't make me sleepy
+asthma-attack:
+  - my daughter is wheezing and we don't have her inhaler
+  - asma attack no inhaler
+  - What position is best for an asthma attack?
+  - How do you help someone having an asthma attack with no inhaler?
+  - how many puffs of albuterol is safe
+  - How do you use a spacer?
+  - his asthma is really bad and the pump isn't helping
+  - no puedo respirar tengo asma
+  - What are the signs of a life-threatening asthma attack?
+  - my son's chest is whistling and he can barely talk
+  - my 6 month old is wheezing and struggling to breathe
+  - What should you do if the inhaler has no effect after 10 puffs?
+  - How can you keep someone calm during an asthma attack?
+  - What triggers an asthma attack and how do you help?
+  - my son is whistling when he breathes and his puffer is empty
+  - he was running the mile in gym class and now he's doubled over wheezing and the nurse isn't here today
+  - she can only say one word at a time and the blue one isn't working
+  - we're at my mom's and she has three cats and my daughter is wheezing really bad and we left the inhaler at home on the counter
+  - athsma atack no inhailer
+  - his ribs are sucking in with every breath and he's wheezing
+  - tiene asma y no puede respirar
+  - Does coffee help an asthma attack?
+  - asthma attack without inhaler
+  - my chest is tight and I've used my inhaler six times
+  - it's really smoky from the neighbors burning leaves and my husband has asthma and he's hunched over and can't finish a sentence
+avalanche:
+  - friend buried in avalanche
+  - how to survive an avalanche
+  - What gear do I need for avalanche terrain?
+  - my buddy got buried by a slide in the snow
+  - i'm caught in an avalanche
+  - two skiers are under the avalanche
+  - the slope let go and my friend is under the snow
+  - we were snowmobiling and the whole face broke loose and I can see my brother's sled but not him
+  - me and my buddies are skiing out of bounds tomorrow and I was wondering what you do if the snow starts sliding under you
+  - I'm buried in snow and can't tell which way is up
+  - How long can you survive in avalanche?
+  - avalanche survive
+burns:
+  - spilled coffee on my lap and it's blistering
+  - should i put ice on a burn
+  - How do you treat a second degree burn?
+  - curling iron burn
+  - Why should jewelry be removed from a burned area?
+  - Is toothpaste good for burns?
+  - What is a third degree burn?
+  - How do you stop a burn from hurting?
+  - Should you pop a blister from a burn?
+  - How long should a scald be held under running water?
+  - grabbed a hot skillet
+  - burn
+  - What do you do if you get battery acid on your skin?
+  - Why shouldn't adhesive dressings be used on burns?
+  - Why is cling film recommended for burns?
+  - What size of burn needs hospital treatment?
+  - my toddler touched the oven door
+  - bacon grease splattered on my arm
+  - Is aloe vera good for a burn?
+  - Should clothing stuck to the skin be pulled off?
+  - How do you assess the severity of a burn?
+  - What should you do for a chemical burn from a dry powder?
+  - Why shouldn't you apply butter to a burn?
+  - boiling pasta water went all over my foot
+  - what degree burn is it if it blisters
+  - when does a burn need a doctor
+  - can i put butter on a burn
+  - my baby got scalded
+  - i burned myself
+  - my child got burned
+  - What is the rule for cooling a burn?
+  - Should blisters from burns be broken?
+  - How do you treat a burn on a child's face?
+  - me cayó agua caliente en el brazo
+  - What is the best thing to put on a minor burn?
+  - How can you tell how deep a burn is?
+  - burnt my fingers on the grill
+  - How do you treat a steam burn?
+  - can you put vaseline on a burn
+  - my toddler pulled the kettle down on herself
+  - grabbed the pan straight out of the oven and my palm is white
+  - I was ironing my shirt for an interview and the cat jumped up and the iron landed on my foot and there's a blister coming up
+  - is butter good for burn
+  - me quemé la mano con aceite
+  - I was baking cookies for the school sale and touched the oven rack with my wrist and it's left a shiny red stripe
+  - we were at the lake all day for the holiday and I fell asleep on the boat and my back is bright red and blistered
+  - my husband was welding the trailer hitch and a hot piece dropped in his glove
+  - the bath was way too hot and her legs are bright red
+  - he leaned on the exhaust pipe
+  - his sleeve caught on the grill and the skin is peeling off
+  - hot coffee all over the baby's chest
+  - should i pop burn blister
+  - bad sunburn relief
+  - the firework went off in his hand and it's all black and raw
+  - radiator cap blew and it sprayed all over my arm
+  - so I was draining the pasta and talking to my sister and the water went all over my stomach and it's really red
+  - second degree vs third degree
+  - scalded with boilng watter
+  - Is honey good for burns?
+  - Why should you not put ice on burns?
+  - How do you treat a burn from hot glue?
+  - Does mustard help burns?
+  - Cold or warm water for a burn?
+  - How long does a second degree burn take to heal?
+  - Should a burn be covered?
+  - my son fell into the campfire hands first
+  - fryer oil splashed up my arm and it's bubbling
+  - chemical burn on hand
+burns home-fire:
+  - her dress is on fire
+carbon-monoxide:
+  - the co detector is beeping and we feel dizzy
+  - what does carbon monoxide smell like
+  - can i use a charcoal grill inside to keep warm
+  - Can you get carbon monoxide poisoning from a gas stove?
+  - we've all got splitting headaches and the boiler's been acting up
+  - is it safe to use propane heater indoors
+  - Where should carbon monoxide alarms be placed?
+  - we ran the camp stove in the tent and now everyone is woozy
+  - the whole family woke up with headaches and the alarm by the furnace is chirping
+  - is it dangerous to warm up the car in the garage
+  - we all woke up with headaches and the dog is throwing up, the heater's been on all night
+  - co alarm beeping 4 times
+  - we're ice fishing and we've had the propane heater going in the shanty and we've both got splitting headaches and feel sick
+  - we brought the grill inside to keep warm and now everyone's dizzy and sleepy
+  - found him in the garage with the engine running
+  - this thing on the wall keeps beeping it's not the smoke one and I changed the battery and I've had a headache since we turned on the furnace
+  - carbin monoxcide alarm
+  - Where should a co detector go?
+  - Does opening a window get rid of carbon monoxide?
+  - Can a gas stove give off co?
+  - can you smell carbon monoxide
+carbon-monoxide generator-safety:
+  - we've had the generator in the basement and my kids are throwing up
+  - carbon monoxid symptoms
+  - my brother in law lent us his generator and it's raining so I was thinking I'd run it in the garage with the door cracked is that fine
+  - generator's in the basement and my wife is confused and the kids won't wake properly
+chainsaw-safety:
+  - how to cut a tree that fell on my driveway
+  - there's a big oak across the driveway and I've got my late father's stihl but I've never really used it anything I should know
+  - I borrowed a saw from my brother to clear the tree off the fence and it keeps getting pinched
+  - avoid kickback
+  - my husband wants to go out and cut up the limbs that came down and some are bent under the trunk like a spring and I'm nervous
+  - chainsaw chaps needed
+chainsaw-safety severe-bleeding:
+  - he cut his leg with the chainsaw
+chemical-release:
+  - I work near the fertilizer plant and there's an ammonia leak and the sirens are going
+  - the plant exploded and the air is burning our throats
+  - there's a tanker on its side on the highway behind our subdivision and there's a weird smell and my eyes are watering
+  - people in the station are all coughing and falling down, strange smell
+chemical-release poisoning:
+  - i mixed bleach and toilet cleaner and can't stop coughing
+  - a train derailed nearby and there's a weird smell
+  - I was cleaning the bathroom before my in laws come and I mixed the bleach with the other stuff and now I'm coughing and my chest burns
+chemical-release shelter-in-place:
+  - a train tipped over and a yellow cloud is coming this way
+  - we got an alert on the phone saying stay indoors and seal the windows something about the refinery I've got some duct tape
+child-fever:
+  - my 2 month old has a temp of 101
+  - toddler fever 104
+  - When should I take my child to the doctor for a fever?
+  - Should you put a feverish child in a cold bath?
+  - What is the best way to measure a child's temperature?
+  - my baby is really hot and cranky
+  - my three year old came home from daycare kind of cranky and didn't want dinner and now the thermometer says one oh three
+  - mi hija tiene fiebre muy alta
+  - we were meant to go to disney tomorrow and now my daughter's forehead is on fire and she's a hundred and two
+  - what temp is too high for 2 month old
+  - my 6 week old feels like a furnace
+  - Should you bundle up a child with fever?
+  - Is 103 fever dangerous for toddler?
+  - it's two in the morning and my husband's on nights and the baby is eight months and she's really hot and fussy do I need to take her in
+child-fever pain-relievers:
+  - What is a dangerous temperature for a baby?
+  - How do you break a fever?
+  - Can I alternate Tylenol and Motrin for my son's fever?
+  - Should I wake my child to give fever medicine?
+  - Can I take ibuprofen and naproxen on the same day?
+  - Does Tylenol thin your blood?
+  - How long does advil take to kick in?
+  - what temp is a fever in a newborn
+  - Can you take ibuprofen on an empty stomach?
+  - is 1000mg of tylenol too much
+  - my 3 year old has had a fever for two days
+  - Can I take aspirin and ibuprofen together?
+  - how many hours between tylenol doses
+  - the pharmacy's closed and my son's about forty pounds and I've got the children's motrin but the label's torn off how much do I give
+children-coping:
+  - how do i explain the earthquake to my 5 year old
+  - ever since we had to leave the house my seven year old is wetting the bed and won't let me out of her sight and I don't know what to say to her
+  - my kids were watching the news about the fires on youtube and now they're scared to go to bed
+  - how talk to kids about disaster
+  - my boys saw the whole thing when the tornado came and now the little one has nightmares and keeps playing it with his legos
+  - my granddaughter keeps asking if the water's going to come back and she won't eat and she's only four
+children-coping panic-and-stress:
+  - How can I comfort someone after a traumatic event?
+  - my son has nightmares since the tornado
+choking-adult:
+  - dad's got steak stuck in his throat and can't talk
+  - How do you perform abdominal thrusts on a pregnant woman?
+  - im choking and alone
+  - chokeing on food
+  - What should be done if a choking victim loses consciousness?
+  - my two year old is choking on a grape
+  - mi esposo se está ahogando con un pedazo de carne
+  - What is the universal sign for choking?
+  - heimlich
+  - Should you slap someone on the back if they are coughing forcefully?
+  - a sweet went down the wrong pipe and he's gone purple
+  - What do you do for an obese person who is choking?
+  - okay so my grandma was having dinner and now she's holding her throat and no sound is coming out
+  - How can you tell the difference between mild and severe choking?
+  - What should be done after the object is expelled from a choking person?
+  - something's lodged in his windpipe
+  - my 5 year old swallowed a marble and can't breathe
+  - Can you give water to someone choking?
+  - he was choking and passed out
+  - how do i do the heimlich on myself
+  - my wife is 8 months pregnant and choking
+  - what not to do when someone is choking
+  - choking
+  - help she's choking
+  - my kid is choking
+  - he was eating steak and now he's grabbing his neck and can't make a sound
+  - grandma stood up from the table and her face is going purple she can't talk
+  - so we're at my sister's for thanksgiving and her father in law has a piece of turkey stuck and he can't cough or anything
+  - hes chokeing on food
+  - we were watching a movie and eating pizza and my wife got a chunk of crust caught in her throat and she's not getting air
+  - she's got her hands at her neck and nothing's coming out
+  - my kid had a hot dog and now he's clawing at his throat
+  - something went down the wrong way and she can't get any air
+  - heimlich on yourself
+  - how to do heimlich pregnant woman
+  - mi esposo se atragantó y no puede hablar
+  - he swallowed a hard candy and now he's making a squeaking noise and panicking
+  - I'm alone and there's food stuck I can't breathe
+  - Should you give water to someone chocking?
+  - Do you pat someone on the back when choking?
+  - Can a choking person talk?
+  - she was laughing with her mouth full and now she's banging on the table and can't speak
+  - my 5 year old has a marble stuck and no air is getting in
+  - I'm a waitress and there's a man at table six who's a really big guy and he's choking and I can't get my arms around him
+choking-adult choking-infant:
+  - Where do you place your fist for abdominal thrusts?
+  - What if you can see the object in the person's mouth while they choke?
+  - my son was eating popcorn and now he's clawing at his neck
+  - baby grabbed a bead and now she's silent and going blue
+  - hes choaking
+  - When should back blows be used?
+  - What should you do if back blows don't work?
+  - How do you help a choking person in a wheelchair?
+  - Why should you not do abdominal thrusts on an infant?
+  - a piece of apple is stuck and my toddler can't make a sound
+  - he inhaled a mint and is grabbing his throat
+  - mi niña se atragantó con un dulce
+  - Can a choking person still cough?
+  - How do you do chest thrusts on a choking baby?
+  - she's got a chicken bone caught in her throat and is turning red
+  - my baby swallowed a bottle cap and is gagging
+  - chocking what do i do
+  - How many abdominal thrusts should be given?
+  - my brother's got a lump of sausage stuck and can't get any air
+  - What if a choking infant becomes unresponsive?
+  - 7 month old choaking
+  - What do you do if you are choking with no one around?
+choking-infant:
+  - 8 month old choking on banana
+  - baby has something in her throat and can't cry
+  - How many back blows do you give an infant?
+  - my 9 month old put a grape in her mouth and can't breathe
+  - How do you position an infant for back slaps?
+  - my baby was choking and now she's limp
+  - baby put a grape in her mouth and now no sound is coming out
+  - mi bebé se está ahogando con comida
+  - I was folding laundry and the baby crawled over to her brother's toys and now something's in her throat and she's gagging silently
+  - 8 month old had a lego and now he's silent and going red
+  - the baby was eating puffs and now she can't cry or cough
+  - so we just started solids last week the doctor said it was fine and I gave her some banana and now she's gagging and no noise and turning colors
+  - back blows baby
+  - babby chocking
+  - What is the difference between gagging and choking in babies?
+  - he's 10 months and had a coin in his mouth now his lips are blue
+choking-infant cpr-infant recovery-position:
+  - my baby is blue
+  - baby won't wake up
+  - my baby is limp
+cpr-adult:
+  - my husband just dropped and he's not breathing
+  - How many compressions per minute in cpr?
+  - grandpa isnt breathing what do i do
+  - she has no pulse
+  - What is the correct hand position for chest compressions on an adult?
+  - how do you do cpr
+  - mi papá no respira ayuda
+  - he colapsed and isnt breething
+  - a guy at the gym went down and he's making weird gasping noises
+  - When can you stop giving CPR?
+  - i don't want to do mouth to mouth can i just do compressions
+  - how do i know if he needs cpr
+  - he cut his hand earlier and now he's not breathing
+  - my wife collapsed in the shower no breathing
+  - he had a seizure and now isn't breathing
+  - he's not responding and not breathing
+  - cpr rate
+  - my husband just dropped in the kitchen and his chest isn't moving
+  - dad is on the floor grey and making these weird snoring gasps, I can't wake him
+  - okay so we were watching the game and my uncle got up to get a beer and he just went down and he's not breathing I don't think and my aunt is screaming
+  - how many compressions per minute
+  - mi papá no respira y no despierta
+  - we were at the golf club having lunch after the tournament and my friend slid off his chair and I can't find a pulse
+  - he's on the ground and I can't get any response and his color is awful
+  - a man collapsed at the gate and nobody can find a heartbeat
+  - I think my wife is dead she's not moving or anything
+  - hands only cpr
+  - not breething no pulce
+  - my coworker slumped over his desk and he's turning blue and nothing wakes him
+  - she's lying there with her eyes open and not responding and I don't see her breathe
+  - hello yes I'm at the hardware store in the paint aisle and an older gentleman has fallen and he isn't breathing and someone's calling but what do I do
+  - do you still give breaths in cpr
+  - what if ribs break during compressions
+  - Why do you tilt the head back in cpr?
+  - How long can you do cpr before its too late?
+  - what song for cpr
+  - Can you do cpr on a bed?
+  - Does cpr hurt the person?
+  - mom won't wake up and she's not taking any breaths
+  - he just keeled over on the treadmill and he's gone purple, no response
+  - I came back from walking the dog and my husband's in the recliner and I thought he was napping but he won't wake up and I can't tell if he's breathing
+  - how to do cpr
+  - unconsious not brething
+cpr-adult recovery-position:
+  - he collapsed
+  - my wife collapsed
+  - she's not responding
+  - he won't wake up
+  - dad won't wake up
+  - i think she's dead
+  - he's turning blue
+  - he's not moving
+  - man down not breathing
+  - cardiac arrest
+  - someone's unconscious
+  - no pulse
+  - mi mamá no despierta
+  - grandma is unresponsive
+cpr-child:
+  - my baby is 3 and she stopped breathing
+  - cpr for a 7 year old
+  - 18 month old not breathing
+  - mi niño de 4 años no respira
+  - my 6 yr old has no heartbeat
+  - how many breaths for a toddler in cpr
+  - my 6 year old is limp and I can't feel any air coming out
+  - cpr ratio for kids
+  - I'm a teacher and we were doing the spelling test and one of my second graders fell over and she isn't breathing
+  - my daughter she's 4 she won't wake up and her lips are grey
+  - a ball hit my 9 year old in the chest and he dropped and isn't breathing
+  - What age is child cpr for?
+  - my little boy is lifeless he's seven
+  - cpr 8 year old one hand or two
+cpr-child cpr-infant:
+  - How is CPR different for children?
+  - my little boy is lifeless
+  - What is the breath to compression ratio for two rescuers on an infant?
+  - i found my 2 month old face down and she's not moving or breathing
+  - how do i do compressions on my 9 year old
+  - How do you check an infant for responsiveness before CPR?
+  - my 11 month old has no pulse
+  - what do i do my four year old is not breathing
+  - How deep should compressions be for a 2 year old?
+  - my twin baby has stopped breathing
+  - Should you call for help before starting CPR on a child?
+cpr-child drowning:
+  - just pulled my kid off the bottom of the pool
+  - we're at a birthday party and one of the kids was in the pool and they got him out he's maybe five and he isn't breathing
+cpr-infant:
+  - my 3 month old isn't breathing
+  - how to do cpr on a newborn
+  - six week old is limp and blue
+  - mi bebé de 5 meses no respira
+  - What is the compression depth for infants?
+  - How should rescue breaths be given to an infant?
+  - i picked her up from the crib and she's floppy and not breathing
+  - How many fingers are used for compressions on a baby?
+  - 10 week old stopped breathing
+  - my newborn has gone grey and still
+  - went to the crib and she's blue and floppy please help
+  - my newborn isn't moving and his chest is still
+  - I'm babysitting for the neighbors and I put him down for a nap he's like five months and I just checked and he's not breathing
+  - how deep compressions infant
+  - my 3 week old went limp in my arms and she's a weird color
+  - mi bebé no respira
+  - Where do you check pulse on a infant?
+  - the baby was under the blanket and she's not moving or crying
+cpr-infant drowning:
+  - I left for one second and the baby was face down in the tub
+crush-injury:
+  - a tree fell on his legs and he's pinned
+  - What is crush syndrome?
+  - How should you manage a casualty whose limb has been crushed for a long time?
+  - my leg is trapped under a beam
+  - he's been pinned under the wall for an hour
+crush-injury earthquake signalling:
+  - i'm trapped
+  - he's trapped under a car
+cuts-and-wounds:
+  - stepped on a rusty nail
+  - how do i know if a cut needs stitches
+  - how to get a splinter out
+  - blisters from hiking boots
+  - Is hydrogen peroxide good for cleaning wounds?
+  - cut the tip of my finger off
+  - cut my finger
+  - hi yeah I was making a salad for the potluck tomorrow and the knife slipped and I cut my finger it's not too deep I think but what should I put on it
+  - when does cut need stitches
+  - I was doing a craft project with my daughter and I got my thumb with the box cutter it's a small cut how should I bandage it
+  - we were sanding the deck on the weekend and I've got a sliver of wood under my skin and I can't get it out
+  - hydrogen peroxide on scrape ok?
+  - remove splinter
+  - my kid wiped out on his bike on the way to school and his knee is all scraped up with bits of gravel in it
+  - stepped on rusty nail tetanus
+  - Is it better to cover a cut or let it air?
+  - Can you put alcohol on a open wound?
+  - How often should a bandage be changed?
+  - Is salt water good for cuts?
+  - How late is too late for stitches?
+  - How do you get a deep splinter out?
+  - Should I pop a blister on my foot?
+  - I was opening one of those plastic packages for my kid's toy with scissors and sliced my palm it's mostly stopped but it's kind of gaping
+  - me corté el dedo
+cuts-and-wounds severe-bleeding:
+  - What is the first step in controlling external bleeding?
+  - Why shouldn't you remove a knife from a wound?
+  - where are the pressure points to stop bleeding
+  - sliced my leg with an axe its pouring
+  - How do you care for an amputated body part?
+  - tourniquet
+  - What do you do for a gun shot?
+  - bleeding
+  - What should you do if direct pressure fails to stop the bleeding?
+  - How do you treat a penetrating abdominal wound?
+  - How do you make an improvised tourniquet?
+  - he's been shot and there's blood all over
+  - What should you do if glass is embedded in a wound?
+  - my hand got caught in the table saw and two fingers are off
+  - You have a deep laceration on your forearm that is bleeding heavily. You are a day's walk from the road and have only a t-shirt and a belt. What do you do?
+  - he's been shot
+  - i've been stabbed
+  - she's bleeding
+  - i'm bleeding a lot
+  - blood everywhere
+  - i cut myself really deep
+  - he's bleeding out
+  - my son cut his wrist on glass
+  - estoy sangrando mucho
+  - How do you recognize life-threatening bleeding?
+  - Where should a tourniquet be placed?
+  - Should you remove a blood soaked bandage?
+  - the angle grinder slipped and my forearm is wide open and pumping
+  - How can you control bleeding from the palm?
+  - How do you treat a bleeding varicose vein?
+  - How much pressure should be applied to a bleeding wound?
+  - When is it appropriate to use a tourniquet?
+  - he fell through a glass door and his arm is gushing
+  - how to stop a deep cut from bleeding
+  - Should you elevate a limb that is bleeding?
+  - she slashed her foot on a bottle and it won't stop pouring
+  - Can you loosen a tourniquet once applied?
+  - what to do for a stab wound
+cuts-and-wounds wound-infection:
+  - How do you clean a scraped knee?
+  - When do you need a tetanus shot?
+  - Can you use super glue on a cut?
+  - Should you put neosporin on an open wound?
+  - How often should a dressing be changed?
+  - blister
+  - How do you know if a bandage is too tight?
+  - What does an infected cut look like?
+  - got a piece of wood under my fingernail
+  - What is an abrasion?
+  - Should you let a wound air out or cover it?
+  - nicked my thumb chopping onions
+  - How do you remove gravel from a graze?
+  - Why should gloves be worn when treating wounds?
+  - the scrape on my leg is hot, oozing and smells
+  - Can a splinter come out on its own?
+  - What is the best way to clean a dirty graze?
+  - How do you treat a puncture wound?
+  - Should I use a needle to remove a deep splinter?
+  - When should a cut be seen by a doctor?
+  - is yellow stuff on a scab normal
+  - Should I drain a friction blister?
+  - Should I use alcohol to clean a cut?
+  - How do I treat a skinned elbow?
+  - What if the splinter breaks off under the skin?
+  - How deep does a cut have to be for stitches?
+  - how to keep a wound clean while camping
+  - How do you know if a scrape is infected?
+  - What's the easiest way to remove a splinter?
+  - do i need a tetanus shot for a small cut
+  - How long should you keep a cut covered?
+  - splinter under nail
+  - why is my wound green
+dehydration:
+  - how do you know if you are dehydrated
+  - homemade pedialyte
+  - my baby seems dehydrated
+  - my son had a wrestling tournament and he's been cutting weight and now he's dizzy and his mouth is like cotton and he hasn't peed
+  - baby hasn't had a wet diaper since yesterday and cries with no tears
+  - homemade rehydration drink
+  - dark urine dizzy
+  - How can you tell if your dehydrated?
+  - fastest way to rehydrate
+  - his eyes are sunken and he hasn't peed in a day
+  - dehidrated
+dehydration diarrhoea-vomiting:
+  - What is the best drink for dehydration?
+  - How do you stop diarrhea fast?
+  - How long does the stomach flu last?
+  - Is gatorade good when your throwing up?
+  - baby hasn't had a wet diaper in 10 hours
+  - I have been nauseous and vomiting since last night, what can I do?
+  - How do you make ORS at home?
+  - Is dark urine a sign of dehydration?
+  - I've had watery stools since returning from Mexico. What should I take?
+  - is norovirus contagious
+  - my kid can't keep water down
+  - How can I tell if my toddler is dehydrated?
+  - What foods should I avoid with diarrhea?
+  - I ate sushi and now I'm puking and cramping
+  - What can I take to stop diarrhea?
+  - Is it ok to drink milk when you have a stomach bug?
+  - what does severe dehydration look like
+  - How much should I drink if I have diarrhea?
+  - how long does food poisoning last
+  - signs of dehydration in elderly
+  - what helps with nausea and vomiting
+  - best way to rehydrate
+  - we got back from the cruise yesterday and my husband can't keep anything down not even water and he's been in the bathroom all day
+dehydration heat-illness:
+  - we've been clearing branches since the morning and I haven't peed all day and my mouth is really dry and I'm kind of dizzy
+diarrhoea-vomiting:
+  - I've had diarrhea for 3 days
+  - can I take imodium
+  - what should I eat after throwing up
+  - my 4 month old has diarrhea
+  - how do i stop the rest of the family catching the stomach bug
+  - i keep throwing up
+  - my stomach hurts
+  - so we all ate at the church thing last night and now me and both kids have been running to the toilet and throwing up all night
+  - diarea wont stop
+  - I had gas station sushi on the drive up which I know was stupid and now it's coming out both ends
+  - what to eat with stomach bug
+  - tengo diarrea y vómito
+  - What to drink after vomiting?
+  - Should I take imodium for food poisoning?
+disaster-assistance:
+  - How do I get money from FEMA?
+  - we lost everything in the hurricane is there any help
+  - fema denied my application
+  - we lost pretty much everything and we're at a motel and running out of money somebody said the government can help with that
+  - our town was on the news and the president declared it and I want to know how to sign up for the money
+  - apply fema
+  - the restaurant where I work got flooded so I have no paycheck and rent's due is there any kind of help
+  - Do you have to pay fema back?
+  - fema sent a letter saying we were denied and I don't understand why we've lived here thirty years
+disaster-scams:
+  - a guy says he's from fema and wants 200 dollars
+  - this guy knocked on the door and said he can do the roof tomorrow if I give him three thousand cash up front he seemed nice
+  - there's a facebook page collecting donations for the flood victims and they only take crypto is it legit
+  - somebody called saying they're from fema and need my bank account and a fee to process things is that right
+  - fake charity how to tell
+  - I got a text with a link saying I qualify for relief money I just need to pay with a gift card first
+drowning:
+  - pulled my son out of the pool he's not breathing
+  - What is secondary drowning?
+  - baby went under in the bathtub
+  - How do you rescue a drowning person if you cannot swim?
+  - What is the first aid for drowning?
+  - kid went under at the lake and we just got him out
+  - Should you try to drain water from the lungs of a victim?
+  - she was at the bottom of the hot tub
+  - Why do drowning victims need rescue breaths first?
+  - What should you do after rescuing someone from water who is conscious?
+  - we dragged him out of the river and he's blue
+  - he's drowning
+  - my kid fell in the pool
+  - Should a near-drowning victim go to hospital even if they feel fine?
+  - my nephew was floating in the pond
+  - What are the signs that someone is drowning?
+  - we got him out of the water and he's coughing a lot
+  - we're on vacation at the hotel and a little girl was at the bottom of the hot tub and she's coughing up water
+  - they just dragged him out of the surf
+  - he went under in the lake and hasn't come up
+  - kid drownding
+  - sacamos al niño de la alberca y no reacciona
+  - How do you save a drowning person?
+  - Do you get water out of lungs before cpr?
+  - she's being pulled out to sea and waving
+  - my son swallowed a bunch of water at swim lessons and went under for a bit he seemed fine at lunch but now he keeps coughing and he's tired
+drowning hypothermia:
+  - she went through the ice and we got her out but she's so cold
+earthquake:
+  - what to do in an earthquake
+  - is a doorway safe during an earthquake
+  - how to prepare for an earthquake
+  - What should you do during an earthquake if you are outside?
+  - How do people protect themselves from earthquakes?
+  - we're under the rubble and can't get out
+  - How long do aftershocks last?
+  - is it better to run outside in an earthquake
+  - the whole building is swaying
+  - What is the safest place in a house during an earthquake?
+  - what to do after an earthquake
+  - earthquake right now
+  - my neighbor is trapped under the collapsed building
+  - earthquake and my kids are with me
+  - the shaking stopped now what
+  - earthquake
+  - earthquake!! what do i do
+  - Should you get under a desk in an earthquake?
+  - what to do in a earthquake at school
+  - what not to do in an earthquake
+  - everything is shaking and stuff is falling off the shelves
+  - is doorway safe in earthquake
+  - earthqauke what do
+  - está temblando qué hago
+  - I'm on the ninth floor at the office and the desks are sliding and the ceiling tiles are coming down
+  - the ground is moving
+  - the floor is rolling and the lights are swinging
+  - the building came down and I'm pinned under stuff
+  - the whole house just jolted and it's doing it again
+  - we just moved to california for my job and felt our first little one last night and I realized I have no idea what you do if you're in bed when it shakes
+  - Should you run outside in an earthquake?
+  - Is it safer upstairs or downstairs in earthquake?
+  - ground won't stop moving, the walls are cracking
+  - aftershocks how long
+earthquake tsunami:
+  - big shake at the beach and now sirens are going
+electric-shock:
+  - he grabbed a live wire and can't let go
+  - my kid stuck a key in the socket
+  - Why should you not touch someone being electrocuted?
+  - What do you do if you get shocked by 240 volts?
+  - What is the first thing to do for a victim of electrical accident?
+  - he was fixing the fuse box and got thrown across the room
+  - What can you use to move a live cable away from a victim?
+  - is it dangerous if i got a small shock from the toaster
+  - How far should you stay from a high-voltage source?
+  - Why do electrical burns need medical attention even if small?
+  - there's a wire sparking in the road
+  - he got electrocuted
+  - i got shocked
+  - What should you do before touching a victim of electric shock?
+  - Can an electric shock cause cardiac arrest?
+  - my husband got a shock from the dryer and feels odd
+  - he touched the wire and he can't let go
+  - I was plugging in the amp for band practice with wet hands and it bit me and now my heart's fluttering
+  - he's stuck to the fence and buzzing
+  - my son stuck a fork in the outlet and got thrown back
+  - the ladder touched the overhead line and he dropped
+  - I was changing the light fixture in the dining room I thought the breaker was off and I got zapped pretty good and my arm feels weird
+  - What should you use to move a live wire?
+  - Should I go to hospital after small electric shock?
+  - the hair dryer fell in the sink and she grabbed it and collapsed
+  - downed power line distance
+  - electricuted
+  - le dio la corriente
+electric-shock power-outage:
+  - there's a downed power line in the yard
+  - a cable came down on our car and it's sparking
+electric-shock power-outage road-crash:
+  - a power line fell on our car
+emergency-childbirth:
+  - my wife's water broke and we can't get to the hospital
+  - I can see the baby's head
+  - baby was just born and is not breathing
+  - How do you deliver a baby in an emergency?
+  - she's 39 weeks and says she has to push
+  - contractions are 2 minutes apart and the roads are closed
+  - what do i do with the placenta
+  - she just had the baby and is bleeding heavily
+  - should i cut the umbilical cord
+  - the cord came out before the baby
+  - she's giving birth
+  - my water broke
+  - i'm in labor
+  - the baby's head is showing and we're in the car
+  - her water broke and I can see the head
+  - we're stuck in traffic on the bridge and my sister's due next week but she says the baby is coming right now
+  - the head is out
+  - she says she has to push and we're still on the highway
+  - the roads are closed and the midwife isn't picking up and my wife's contractions are like two minutes apart
+  - the baby just came out on the bathroom floor what do I do with the cord
+  - ya viene el bebé y no llegamos al hospital
+  - How do you tie an umbilical cord?
+  - What if baby is born feet first?
+  - it's coming now I can feel it between my legs I'm 38 weeks
+  - deliver placenta
+  - shes in labour contracions
+emergency-kit:
+  - what should be in a first aid kit
+  - what goes in a go bag
+  - What items do you need in a survival kit?
+  - What foods are best to store for emergencies?
+  - what should i keep in my car for emergencies
+  - what do i need in a 72 hour bag
+  - qué poner en un botiquín
+  - list of emergency supplies
+  - go bag list
+  - it's my new year's resolution to be more prepared so what supplies should a family of four keep
+  - my daughter keeps nagging me to put together some supplies in case something happens and I'm at target now so what do I buy
+  - what should be in first aid kit
+  - What food is best for emergency storage?
+  - How often to replace emergency kit?
+  - I want to keep a bag by the door like they say on the news but I live in a small apartment what really needs to be in it
+evacuation:
+  - What should I take if I have to evacuate?
+  - where is the nearest shelter
+  - should we leave if the evacuation is voluntary
+  - the sheriff just came by with the loudspeaker and said we have to be out in twenty minutes and I don't even know what to grab
+  - my phone just buzzed with a go now message and I'm in my pajamas and the kids are asleep
+  - what to take when evacuate
+  - evacuaton order
+  - Do you have to leave in a mandatory evacuation?
+  - Where do you go when evacuated?
+  - they're telling our zone to leave but I don't drive anymore and my son's in denver
+evacuation wildfire:
+  - how to survive a bushfire
+  - there's flames coming over the hill towards our street
+  - the sky is orange and embers are falling on the deck
+  - the hill behind us is glowing and embers are landing in the yard
+extreme-heat:
+  - How do you stay cool without ac?
+  - there's a dog locked in a hot car
+  - how to keep cool in a heat wave
+  - it's supposed to be a hundred and ten all week and my mom is eighty and her air conditioner quit and the repair guy can't come
+  - it hasn't dropped below ninety at night all week and my apartment has no ac and I can't sleep
+  - stay cool no ac
+  - we live on the top floor and it's been ninety five inside for three days and all we have is a box fan
+  - How to sleep in heatwave?
+  - heat wave elderly
+extreme-heat heat-illness:
+  - What are the symptoms of sun stroke?
+  - Should you give salt tablets for heat exhaustion?
+  - collapsed at football practice it's 100 degrees
+  - How do you cool down an overheated person?
+eye-injury:
+  - got bleach in my eye
+  - there's sand in my eye
+  - how to treat a black eye
+  - How do you get something out of your eye?
+  - What do you do if you get nail polish remover in your eye?
+  - Why cover both eyes when one is injured?
+  - metal shaving in eye
+  - drain cleaner splashed in my face and eyes
+  - How long should you irrigate an eye?
+  - a branch whipped me in the eye
+  - Should I remove contact lenses after a chemical splash?
+  - What should you do for a blunt blow to the eye?
+  - feels like something is scratching my eye
+  - there's a piece of glass in his eye
+  - got punched in the eye
+  - something in my eye
+  - What should you do if an object is embedded in the eye?
+  - welding flash hurt my eyes
+  - How do you flush out an eye?
+  - sawdust in my eye
+  - drain cleaner splashed up in my face and I can't see
+  - sand in eye
+  - I was doing my nails and watching tv and the remover flicked up into my eye and it's burning
+  - there's a fish hook in his eyelid
+  - a piece of metal flew off the grinder and it's sticking in my eye
+  - I was doing the pool like I do every saturday and some of the chlorine got in my eye and it really stings
+  - my kid got poked with a stick and won't open his eye
+  - superglue in eye
+  - How long to flush eye with water?
+  - Can you use tap water to rinse eyes?
+  - the bungee cord snapped back into his eye
+  - black eye treatment
+fainting:
+  - she fainted but she's awake now
+  - What causes a person to faint?
+  - i feel like i'm going to pass out
+  - What do you do when someone passes out?
+  - why do i get dizzy when i stand up
+  - How long should a person lie down after fainting?
+  - What is vasovagal syncope?
+  - What are the warning signs before someone faints?
+  - Should you splash water on someone who fainted?
+  - When should you call an ambulance for fainting?
+  - Is fainting a sign of something serious?
+  - why did i pass out after giving blood
+  - she was standing in church and just crumpled but she's awake now
+  - why legs up when faint
+  - I was getting a tattoo and I got all hot and my ears rang and next thing I was on the floor
+  - everything went black when I stood up and I woke on the floor
+  - we were in line for the roller coaster like an hour and my girlfriend passed out for a few seconds she's sitting up now
+  - he saw the needle and keeled over
+  - she feinted
+  - How do you wake someone who fainted?
+  - Should you put head between knees when faint?
+  - I feel woozy and my vision is going dark
+  - mi hermana se desmayó
+family-plan:
+  - how do i make an emergency plan for my family
+  - family meeting place plan
+  - my kids walk home from school by themselves and I want us to agree what to do if there's a disaster while I'm at work
+  - I work downtown and my wife's across the river and the kids are at two different schools how would we find each other if phones are out
+  - out of town contact
+  - emergency plan for disabled parent
+febrile-seizure:
+  - my toddler has a fever and started convulsing
+  - are febrile seizures dangerous
+  - she had her vaccine yesterday and ran a temperature and just now in the high chair she started twitching and staring
+  - my little boy has had a cold since monday and he was really hot and just now he went stiff and shook for a minute
+  - fever convulsion toddler
+  - Do febrile seizures cause brain damage?
+  - baby has 104 and started jerking
+febrile-seizure seizures:
+  - How do you protect the head of someone who is convulsing?
+  - my coworker dropped and her arms and legs are flailing
+  - When is a seizure an emergency?
+  - my one year old is burning hot and twitching with her eyes rolled back
+  - Should you give anything by mouth after a seizure?
+  - What should you do if a seizure occurs in water?
+  - my brother is epileptic and it's been going for 6 minutes
+  - How should you cool a child during a febrile convulsion?
+  - he's having a fit
+  - she's having a seizure
+  - my son is shaking uncontrollably
+  - What should you record during a seizure?
+  - Is it normal to be sleepy after a convulsion?
+  - she went rigid and now she's bucking on the ground and has wet herself
+  - What should you move away from a person having a seizure?
+  - baby is hot and her arms are jerking
+  - Should you time a seizure?
+  - my classmate is convulsing
+  - my toddler was burning up and now her eyes rolled back and she's twitching
+finding-water:
+  - can you drink your own pee
+  - how to find water in the desert
+  - Can you get water from a cactus?
+  - Is it ok to drink the water in the toilet tank?
+  - how do i get water out of the water heater
+  - we have no water
+  - i need water
+  - where get water in desert
+  - we've used up all the bottles and the truck isn't coming till friday can we drink from the pool or the toilet tank
+  - the taps are dry and the stores are cleaned out and somebody told me there's water in the water heater you can drink
+  - can you eat snow for water
+  - Is it safe to drink your own urine?
+  - Is cactus water safe?
+  - Can you drink melted snow?
+finding-water lost-outdoors:
+  - we finished our last bottle this morning and it's another day's walk and the stream on the map is dry
+finding-water water-disinfection:
+  - purify water
+  - Is rain water safe to drink?
+  - Does boiling water kill bacteria?
+  - how to filter river water
+  - Why can't you drink sea water?
+  - How does a solar still work?
+  - find water
+  - How can I make creek water drinkable?
+  - Does freezing water purify it?
+  - You're in the desert with half a liter of water left. How do you locate more?
+  - collect water
+  - Is melted snow safe to drink?
+  - how to make muddy water clear
+  - Can you drink water from a dehumidifier?
+  - how do you purify lake water
+  - where to find water in the woods
+  - how many minutes to boil water at altitude
+  - can you survive drinking salt water
+flat-tyre:
+  - how do i change a tire
+  - how far can you drive on a donut
+  - Which way do you turn lug nuts?
+  - what do i do if i have a flat
+  - where to put the jack
+  - my tire blew out
+  - how to put on a spare tire
+  - tire blew while driving
+  - flat tire
+  - how tight should lug nuts be after changing a tire
+  - i have a flat tire what now
+  - steps to change a flat
+  - I'm on my way to my niece's wedding and I heard a bang and the car's pulling and the back tire is shredded I've got a spare I think
+  - I'm late for an exam and I ran over a screw and the tire's down to the rim
+  - something blew and the wheel is thumping at 70 mph
+  - Which way do lug nuts loosen?
+  - I came out of the grocery store and the front tire's totally flat and I've got ice cream in the trunk and never changed one
+flood:
+  - how much water can you drive through
+  - water is coming in the house fast
+  - What precautions should be taken during floods?
+  - What is a flash flood warning?
+  - Is it safe to walk in flood water?
+  - What to do in case of flood?
+  - my car is stuck in rising water
+  - we're on the roof and the flood is rising
+  - is it safe to go home after a flood
+  - my house is flooding
+  - the water is at the second step and rising and we can't leave
+  - how to prepare your house for a flood
+  - our street is a river and it's coming in the garage
+  - water is coming under the door and rising fast
+  - we were asleep and the dog woke us and the creek's come over and the yard's gone and it's at the back step
+  - water is filling the house
+  - we're upstairs and the river is in the living room
+  - the car is floating and I can't open the door
+  - how deep water can you drive through
+  - How do you use sandbags?
+  - the levee broke
+  - the basement's got about two feet of water and I want to go down and get the photo albums is that okay
+  - flash floding
+flood road-crash:
+  - the creek is over the road can i make it across in my truck
+  - water's up to the porch and still coming
+  - car went into the lake and is sinking
+flood stranded-vehicle:
+  - I was driving home from my shift and the road by the creek had water on it and now the car's stalled and it's coming in
+food-safety-outage:
+  - how long is food good in the fridge without power
+  - Can you refreeze thawed meat?
+  - Freezer was off overnight, is the food ok?
+  - Is it safe to eat from a dented can?
+  - are eggs ok after 8 hours no power
+  - power was out 6 hours do i need to toss everything in the fridge
+  - flood water got into the pantry is the food safe
+  - how long will a full freezer keep without electricity
+  - is milk safe after a power outage
+  - I just did a big costco run on monday and then the lights went out yesterday morning is the chicken in the freezer still good
+  - I made a huge pot of stew for the week and then the power was off all night and the fridge feels warmish
+  - how long fridge good without power
+  - we got home from vacation and the clocks were blinking and the ice cream looks like it melted and froze again is the rest okay
+  - Are eggs ok after power outage?
+  - How long is milk good without power?
+  - some of the cans in the pantry were sitting in the flood water and I hate to waste them my mother never threw anything out
+fractures:
+  - how to splint a leg
+  - i think my wrist is broken
+  - dislocated my shoulder
+  - How do you know if your toe is broken?
+  - What materials can be used as an improvised splint?
+  - What is a greenstick fracture?
+  - How do you treat broken ribs?
+  - broken leg
+  - Should you try to straighten a deformed limb?
+  - how to immobilize a collarbone
+  - splint
+  - the bone is sticking out
+  - how to make a sling
+  - he broke his arm
+  - she came off the trampoline and her arm is bent the wrong way
+  - how do you know if toe is broke
+  - my son was at his karate lesson and somebody landed on his arm and there's a bump in the middle where there shouldn't be
+  - I was reaching for a serve at tennis and my shoulder popped out and it's hanging low
+  - I can see the bone
+  - her foot is facing the wrong direction
+  - I heard a snap and there's something white poking out of his shin
+  - grandma slipped in the bathroom and can't stand, one leg looks shorter
+  - how make a sling
+  - brocken rist
+  - creo que se rompió el brazo
+  - the car door slammed on her finger and it's pointing sideways
+  - we're about three miles from the trailhead and my wife tripped on a root and I'm pretty sure her wrist is broken we have hiking poles and a bandana
+  - splint a finger
+  - What can be used as a splint?
+  - How do you tell if your wrist is fractured?
+  - Should you ice a broken bone?
+  - Can you move a broken finger?
+  - What do you do for a dislocated knee?
+  - he fell off the monkey bars and is screaming and his elbow looks wrong
+  - broken rib what do
+fractures head-injury spinal-injury:
+  - he fell down the stairs
+  - my baby fell
+  - she hit her head
+  - my grandma fell and can't get up
+  - he fell off a cliff
+  - i fell and hurt my back
+fractures sprains:
+  - How can you tell if your ankle is broken or sprained?
+  - What do you do for a jammed finger?
+  - fell off my skateboard and my wrist is huge and purple
+  - Should you use heat or ice on a swollen knee?
+  - What is the purpose of padding a splint?
+  - heard a crack when i landed and can't stand on it
+  - my nan fell and one leg looks shorter
+  - How do you tie an arm sling?
+  - How long does a twisted ankle take to heal?
+  - How should you manage a suspected fractured pelvis?
+  - my finger is pointing sideways
+  - knee popped and is swelling
+  - What are the signs of a dislocated joint?
+  - How do you support a broken arm?
+  - How tight should a compression wrap be on an ankle?
+  - What should you do if bone is protruding through the skin?
+  - You've badly twisted your ankle five miles from the car and can barely put weight on it. How do you get out?
+  - can you walk on a broken foot
+  - How should a muscle strain be treated in the first 48 hours?
+  - Should you massage a bruise?
+  - i broke my leg
+  - my ankle hurts
+  - hurt my knee
+  - How do you check circulation after applying a splint?
+  - Should you try to put a dislocated finger back?
+  - What is the first aid for a fractured jaw?
+  - How long should I rest a sprained wrist?
+  - What is the difference between an open and closed fracture?
+  - i tripped on a root and my ankle's the size of a grapefruit
+  - How do you immobilize a broken lower leg?
+  - What are the symptoms of a broken rib?
+  - How long should an ice pack stay on?
+  - what to do for a sprained thumb
+  - disloacted knee
+  - How do you make a splint out of a magazine?
+  - is my foot broken or bruised
+  - how to wrap a sprained wrist
+  - stepped off the curb funny and my ankle is the size of a grapefruit
+  - landed wrong and my knee popped and it's ballooning
+frostbite:
+  - my toes are white and i can't feel them
+  - What does frostbite look like?
+  - frostbite
+  - Should you rub snow on frostbite?
+  - What temperature water for rewarming frostbitten hands?
+  - Why shouldn't you thaw frostbite if it may refreeze?
+  - How do you tell frostnip from frostbite?
+  - can frostbite heal on its own
+  - my fingers are white and hard and I can't feel them after shoveling
+  - Should you rub frost bite?
+  - I waited for the bus for an hour in sneakers it's minus twenty and now my toes are white and have no feeling
+  - his toes are waxy and grey after the hike
+  - the kids were sledding all afternoon and my youngest lost a mitten and her fingers are pale and numb should I put them in hot water
+  - frost bight on toes
+  - How long does it take to get frostbite?
+  - Does frostbite go away?
+  - my ears went numb out there and now they're blistering
+generator-safety:
+  - can i run a generator in my garage
+  - How far should a generator be from the house?
+  - Can a generator get wet?
+  - how to refuel a generator
+  - is it ok to run the generator on the porch
+  - can a generator be used indoors
+  - I won a generator in a raffle and never took it out of the box where do I set it up
+  - how far generator from house
+  - genarator in garadge
+  - my neighbor says I can just plug the generator into the dryer outlet with this cord he made and run the whole house
+  - Can you run a generator in the rain?
+  - Does a generator need grounding?
+  - refuel generator hot
+grain-bins:
+  - my brother is sinking in the corn bin
+head-injury:
+  - my baby rolled off the changing table and hit her head
+  - can you sleep with a concussion
+  - concusion symptoms
+  - What do you do for a bump on the head?
+  - How long does a concussion last?
+  - slipped on ice and whacked the back of my head now seeing double
+  - What does clear fluid from the nose mean after a fall?
+  - he fell off the ladder and now he keeps asking the same thing and throwing up
+  - my daughter was at soccer practice and she and another girl banged heads and the coach said she's fine but she's really sleepy in the car now
+  - my dad's eighty and he was getting the newspaper and fell on the driveway and hit the back of his head he takes eliquis
+  - my kid took a baseball to the temple in the fourth inning and the coach sat him out and he says the lights hurt
+  - he cracked his skull on the curb
+  - she doesn't remember falling and keeps repeating herself
+  - baby rolled off the changing table onto the tile
+  - can you sleep after concussion
+  - he got hit with a bat and one pupil is bigger than the other
+  - she slipped on the ice and there's clear stuff coming out her ear
+  - concusion symtoms
+  - se cayó y se pegó en la cabeza
+  - How long should you watch someone after hitting head?
+  - Can you have a concussion without passing out?
+  - Is a bump on head serious?
+  - she went down the stairs and was out for a minute and now she's confused
+  - my toddler was running around the coffee table while I was on a zoom call and smacked his forehead and there's a big goose egg
+head-injury spinal-injury:
+  - he came off the ladder and there's blood coming from his ear
+  - my daughter got hit with a softball in the temple and is throwing up
+  - How do you keep the head and neck aligned after a fall?
+  - thrown off a quad bike and his hands are tingling and neck hurts
+  - What are the danger signs after a head injury?
+  - How do you control bleeding from a scalp wound?
+  - Why should a person with a suspected back injury not be moved?
+  - he got tackled and was out for a minute and keeps repeating himself
+  - my kid fell off the trampoline onto his neck
+  - How long should you monitor someone after a blow to the head?
+  - What are the signs of a skull fracture?
+  - How do you open the airway with a suspected spinal injury?
+  - Is vomiting after a head bump serious?
+  - he landed on his head on the trampoline and says his legs feel funny
+  - my toddler fell out of the shopping cart onto her head
+  - How many people are needed to move a spinal casualty?
+  - dad fell off the roof and he's lying there saying he can't move
+heart-attack:
+  - my dad has crushing chest pain and is sweating
+  - hart atack symptoms
+  - How much aspirin for a heart attack?
+  - pressure in my chest going into my jaw
+  - le duele mucho el pecho a mi abuelo
+  - Which arm hurts when your having a heart attack?
+  - What position should a person with chest pain be placed in?
+  - feels like someone is sitting on my chest
+  - when do you give nitro
+  - Should a person with angina rest?
+  - he's grey and clammy and says his chest is in a vice
+  - How do heart attack symptoms differ in women?
+  - my left arm is aching and my chest is tight and i feel sick
+  - can coughing stop a heart attack
+  - Should someone having a heart attack walk around?
+  - my husband says his chest is tight and his arm is tingling
+  - Can a heart attack occur without chest pain?
+  - creo que me está dando un infarto
+  - chest pain sweating nausea short of breath
+  - is it a heart attack or indigestion
+  - heart attack
+  - i'm having a heart attack
+  - my chest hurts
+  - he's clutching his chest
+  - Why is aspirin given during a heart attack?
+  - dad's got pain across his chest and down his arm and looks awful
+  - What should you do if chest pain does not go away with rest?
+  - What should you do if someone complains of crushing chest pain?
+  - tightness in chest and cold sweats
+  - hart attack what to do
+  - What are the early warning signs of a heart attack?
+  - mom is sweaty and has pressure in her chest and jaw
+  - he says it's like an elephant sitting on him and he's drenched in sweat
+  - so my husband was out doing the driveway and he came in and said it's just the chili from lunch but his jaw hurts and his chest is tight and he looks awful
+  - le duele mucho el pecho y suda
+  - we just got off the flight and my father's carrying the luggage and he's stopped and he's got pain across his chest and he's sweaty
+  - pain spreading to my jaw and I'm in a cold sweat
+  - dad's clutching his chest and it's going down his arm
+  - aspirin for heart attack chew or swallow
+  - hart atack symptons
+  - I feel a crushing weight in my chest and I'm sick to my stomach
+  - I don't want to make a fuss it's probably nothing I'm sixty two and I was vacuuming and I got this pressure and I'm short of breath and my left arm aches
+  - women heart attack signs
+  - What position for heart attack victim?
+  - Does coughing help in a heart attack?
+  - Which arm hurts in heart attack?
+  - How much aspirin during heart attack?
+  - grandpa is grey and sweating and rubbing his chest and arm
+  - heartburn or heart attack
+heat-illness:
+  - he's been working in the sun and now he's confused and not sweating
+  - how to treat heat cramps
+  - best thing for sunburn
+  - runner is staggering and talking nonsense and his skin is boiling hot
+  - Where do you put ice packs for heat stroke?
+  - heat exaustion symptoms
+  - What fluids are best for someone with heat exhaustion?
+  - Why is heatstroke a medical emergency?
+  - my toddler was in the hot car and is floppy
+  - what's the treatment for heat exhaustion
+  - my baby is overheated
+  - he has heat stroke
+  - heat stroke
+  - How quickly should a heat stroke victim be cooled?
+  - we've been hiking in the heat and she's dizzy cramping and throwing up
+  - What's the fastest way to cool someone with heatstroke?
+  - he's stopped sweating and is rambling after roofing all day
+  - How do you treat a child with heat exhaustion?
+  - he's been roofing all day and now he's bone dry, burning and confused
+  - we're at the music festival and my friend's been dancing in the sun for hours and she's red hot and doesn't know where she is
+  - he's overheating and stopped sweating
+  - the baby was left in the car and she's red and limp
+  - we're at my son's football camp and one of the boys is throwing up and stumbling around and it's like a hundred degrees out
+  - runner collapsed at mile 20 her skin is so hot and she's babbling
+  - heat exhaustion or heat stroke difference
+  - golpe de calor qué hacer
+  - What to drink for heat exhaustion?
+  - Is heat stroke deadly?
+  - Where to put ice packs for heat stroke?
+  - grandma's apartment is like an oven and she isn't making sense
+  - I've been mowing lawns since seven and my legs are cramping and I'm sweating buckets and feel like I might puke
+home-fire:
+  - grease fire on the stove
+  - how do you use a fire extinguisher
+  - smoke everywhere and we can't get down the stairs
+  - his shirt is on fire
+  - How do you put out an electrical fire?
+  - Why can't you put water on a grease fire?
+  - what to do if your house catches fire
+  - What does pass stand for fire extinguisher?
+  - Why should you crawl in a smoke filled room?
+  - the curtains just went up
+  - my space heater caught fire
+  - what do i do if the door is hot
+  - se está quemando la cocina
+  - What should you do if your clothes catch fire?
+  - the microwave is smoking and there are flames
+  - fire downstairs and we're on the second floor
+  - my house is on fire
+  - we're trapped in the bedroom by fire
+  - the pan caught fire
+  - fire in my apartment building
+  - my house is on fire and my dog is inside
+  - my son is trapped upstairs and the house is burning
+  - fire
+  - there's a fire in my house
+  - my house is burning
+  - i smell smoke
+  - the kitchen is on fire
+  - the christmas tree is on fire
+  - black smoke is pouring out of the laundry room
+  - sparks and flames coming from the wall socket
+  - oil in the pan just burst into flames
+  - the hallway is full of smoke and the door handle is hot
+  - grease fire put out
+  - I was frying chicken and went to answer the door and now there's flames coming off the stove
+  - there's smoke pouring from the attic
+  - hay fuego en mi casa
+  - the alarm's going and I'm stuck upstairs with smoke coming under the door
+  - how use extinguisher
+  - Why should you crawl in a fire?
+  - Can you put water on an electrical fire?
+  - Should you close doors in a fire?
+  - the christmas tree just went up
+  - outlet is shooting sparks and the curtain caught
+hurricane:
+  - should i tape my windows for a hurricane
+  - How can you stay safe in a cyclone?
+  - what to do before a typhoon
+  - Is the eye of a hurricane safe?
+  - what is a storm surge
+  - cat 4 is landing tonight and we didn't leave
+  - What supplies do you need for a hurricane if you are staying?
+  - how to board up for a hurricane
+  - what does a hurricane warning mean
+  - how do you prepare for a hurricane
+  - so they're saying it's a category four now and it's going to hit tomorrow night and we just moved here from ohio what do we do
+  - huricane comming
+  - my parents retired to the gulf and there's a big storm with a name heading there should they board up
+  - should you tape windows hurricane
+  - viene un huracán cómo me preparo
+  - Where is the safest room in a hurricane?
+  - Do you fill bathtub for hurricane?
+  - it got all calm and sunny all of a sudden after the wind all night and my husband wants to go look at the roof is it over
+hurricane tornado:
+  - the wind is ripping the roof off
+hypothermia:
+  - she fell through the ice and is shivering like crazy
+  - what body temperature is hypothermia
+  - Should you rub the limbs of a hypothermic person?
+  - hypothermia
+  - What are the stages of hypothermia?
+  - Why should a cold casualty be handled gently?
+  - how do you warm up someone who is very cold
+  - hypothermea treatmnt
+  - he's been out in the cold rain all day and now he's mumbling and has stopped shivering
+  - Can you give hot drinks to someone with hypothermia?
+  - Why remove wet clothing from a cold casualty?
+  - Why should you avoid direct heat when rewarming a hypothermic casualty?
+  - You fell into a river in near-freezing weather and have climbed out soaked. You have a dry pack and a lighter. What do you do in the first ten minutes?
+  - grandma's house is freezing and she's drowsy and cold to touch
+  - my newborn is very cold
+  - he's shivering confused and slurring in the snow
+  - How do you insulate a hypothermic casualty from the ground?
+  - Should a hypothermic person be put in a hot bath?
+  - What should you give a person with mild hypothermia?
+  - he was out all night and he's stopped shivering and is mumbling
+  - hypothurmia treatmnt
+  - we got caught in the rain on the bike tour and my wife's teeth are chattering and she's clumsy and acting strange
+  - she's freezing cold and wants to take her clothes off
+  - my neighbor she's ninety and her furnace has been off and I came to bring her soup and she's ice cold and slow and muddled
+  - found an old man in the snow, he's stiff and barely talking
+  - does whiskey warm you up when freezing
+  - What temperature is hypothermia?
+  - Should you put a hypothermic person in hot bath?
+  - we're soaked through and she can't stop shaking and is slurring and stumbling
+  - how rewarm someone
+  - tiene mucho frío y no deja de temblar
+hypothermia winter-storm:
+  - i'm freezing
+  - we're so cold
+improvised-shelter:
+  - how to build a shelter
+  - shelter
+  - How to build a snow cave?
+  - How do I rig a tarp for the night?
+  - how to stay warm sleeping outside with no tent
+  - You must spend an unplanned night in a cold forest with no gear. How do you build something to keep you alive?
+  - how to make a lean to
+  - how to build a debris shelter
+  - debris hut
+  - the tent poles snapped and it's going to be a cold night what can I build with branches and leaves
+  - how build snow cave
+  - What is the easiest survival shelter?
+  - How to waterproof a stick shelter?
+  - lean to
+improvised-shelter lost-outdoors:
+  - we're not going to make it back to the car tonight and all we have is a tarp and some rope and it's starting to drizzle
+infant-feeding:
+  - Can I give my baby cows milk if I have no formula?
+  - how do i make formula with no clean water
+  - we're at my cousin's because of the storm and the tap water's no good and I need to make a bottle for the baby what do I do
+  - the store shelves are empty and I've only got powder and I can't boil anything how do I mix the baby's formula
+  - can i water down formula
+  - I'm nursing and we've been in the shelter for two days and I'm so stressed I feel like my milk is drying up
+  - How long is formula good without fridge?
+  - clean bottles without water
+insect-stings:
+  - how to get a bee stinger out
+  - brown recluse bite
+  - what helps mosquito bites stop itching
+  - wasp stung me
+  - What do you put on a wasp sting?
+  - What does a spider bite look like?
+  - How do you treat fire ant bites?
+  - Does baking soda help bee stings?
+  - scorpion stung my foot
+  - Why should you not use tweezers on a stinger?
+  - How long does swelling from a hornet sting last?
+  - What do you do if a black widow bites you?
+  - covered in chigger bites
+  - mowed over a nest and they got me like ten times
+  - get bee stinger out
+  - I was cleaning the gutters before the game and hit a yellow jacket nest and got stung on the neck and arms
+  - we were having a picnic for my mom's birthday and a wasp was in the soda can and got my daughter on the hand and it's swelling
+  - black spider with a red mark got me and my stomach is cramping
+  - fire ant bites
+  - me picó una abeja
+  - Does baking soda help wasp stings?
+  - How do you stop mosquito bites itching?
+  - Do wasps leave stingers?
+  - a scorpion was in my shoe
+insurance-claims:
+  - Does homeowners insurance cover flood damage?
+  - my insurer denied my roof claim
+  - how long do i have to file a claim after a storm
+  - a tree came through the roof and I called state farm and they said an adjuster will come should I clean up before or take pictures or what
+  - the adjuster came and spent ten minutes and now they say the damage isn't covered
+  - the company's only offering four thousand for the whole basement and that's nowhere near what the contractor said can I fight that
+  - does homeowners cover flood
+  - How long to file storm claim?
+  - we're staying in a hotel since the fire and eating out every night will my policy pay for that should I keep receipts
+jump-start:
+  - my car won't start it just clicks
+  - which jumper cable goes on first
+  - How do you hook up jumper cables?
+  - my car battery is dead what do i do
+  - tell me how to jump my car
+  - can you walk me through jumping a dead battery
+  - i think my battery is dead, how do i get the car going
+  - what do i need to jump start my truck
+  - my car needs a jump
+  - what order do jumper cables go on
+  - how can i jump my battery by myself
+  - I left the dome light on all night like an idiot and now it just clicks my neighbor has cables which one goes where
+  - we were at the drive in movie with the radio on and now the car's dead and the guy next to us has cables
+  - I'm in the parking lot at work and everyone's gone except one guy with a truck and my battery's dead
+  - it was really cold last night and I've got to get the kids to school and the car goes rrr rrr and nothing I have one of those booster packs
+  - How long to run car after a jump?
+  - Can you jump a car in the rain?
+  - red or black first
+jump-start stranded-vehicle:
+  - car won't start
+  - my car broke down
+landslide:
+  - What to do during a landslide?
+  - what are the warning signs of a mudslide
+  - the hillside is moving and trees are tilting toward the house
+  - there's muddy water coming out of the bank behind the garage and the retaining wall is bulging after all this rain
+  - it's been raining for a week and I noticed new cracks in the yard on the hill and the fence is leaning and doors are sticking
+  - a wall of mud just came down the street
+  - Which way do you run from a landslide?
+  - rocks and dirt are pouring down behind the house
+  - mudslide warning signs
+lightning:
+  - is it safe to shower in a thunderstorm
+  - my friend got hit by lightning
+  - Are you safe in a car during lightning?
+  - Why shouldn't you stand under a tree in a storm?
+  - How do you treat a person struck by lightning?
+  - You're above treeline and a thunderstorm is rolling in fast. Where do you go?
+  - how far away is lightning dangerous
+  - can lightning hit you in a tent
+  - we're on a ridge and my hair is standing on end
+  - is car safe in thunder storm
+  - we're on the twelfth hole and the sky's gone black and it's flashing and the clubhouse is far
+  - there was a flash and a bang and my golf partner is on the ground
+  - we're out on the lake and the thunder is right on top of us
+  - struck by lightening
+  - Can you take a shower during lightning?
+  - Can you use a phone in a thunderstorm?
+  - a bolt hit the tree and the people under it fell down
+  - we're at my kid's baseball game and I heard thunder but the coach says it's far away and they're still playing
+livestock:
+  - what do i do with my horses if there's a wildfire
+  - how do i move cattle before a flood
+  - we've got about forty head of cattle in the bottom pasture and the river's supposed to crest tomorrow
+  - the water's coming up in the paddock and I've got ewes with lambs and no trailer
+  - there's a blizzard coming and I've got goats and chickens and the waterers keep freezing
+  - the barn flooded and the hay got wet and a couple of the sheep died what do I do with them
+livestock wildfire:
+  - the fire's maybe five miles off and we've got six horses and only a two horse trailer
+lost-outdoors:
+  - i'm lost in the woods
+  - how to find north
+  - What should you do if you get lost hiking?
+  - How to tell direction without a compass?
+  - i'm lost
+  - it's getting dark and we can't find the path back to the car
+  - How can you use the sun to find your direction?
+  - You realize you have lost the trail and it is two hours to sunset. What are your priorities?
+  - my husband hasn't come back from his hike
+  - my friend and i are lost in the mountains
+  - we're lost
+  - should i follow a stream if lost
+  - what to do when lost in the forest
+  - it's getting dark and I can't find the trail anymore
+  - I went off the path to take photos of some birds and now I can't find my way back and it's four o'clock
+  - we took a wrong turn and there's no path
+  - every direction looks the same and my phone has no signal
+  - I've been walking in circles for hours and don't know where camp is
+  - How do you find north without a compass?
+  - I got separated from my group in the woods
+lost-outdoors signalling:
+  - my ankle's fine but we're stuck on this ledge and I've got a whistle and a little mirror from my makeup how do I get someone to notice
+low-blood-sugar:
+  - my diabetic wife is sweaty and confused
+  - blood sugar is 45 what do i do
+  - what to eat when sugar is low
+  - What do you give a diabetic who is having a hypo?
+  - What is insulin shock?
+  - How do you treat hyperglycemia?
+  - he took his insulin but skipped lunch and now he's acting drunk
+  - How do you use glucagon?
+  - my sugar is 52
+  - What should you do if a diabetic person becomes unconscious?
+  - How long after giving sugar should you recheck a diabetic?
+  - diabetic and won't wake up
+  - diabetic emergency
+  - Can you give diet soda for low blood sugar?
+  - diabetic friend is shaking and not making sense
+  - What are the signs of a diabetic emergency?
+  - he took his shot and skipped lunch now he's sweaty and not making sense
+  - My glucose reading is 54 what should I eat
+  - my grandma took her diabetes pills and then we went shopping and never got lunch and she's trembling and muddled
+  - my type 1 daughter is shaky and acting drunk
+  - my coworker is diabetic and we've been in this meeting since nine and he's gone all pale and shaky and he's kind of confused
+  - his meter says 41 and he's barely answering
+  - low blod suger
+  - What do you give a diabetic with low sugar?
+  - Is orange juice good for hypoglycemia?
+  - gave myself the wrong pen too many units and I'm getting shaky
+  - glucagon how use
+  - se le bajó el azúcar
+making-fire:
+  - start a fire without matches
+  - tinder
+  - How do you make fire with sticks?
+  - start a fire
+  - How to light a fire with wet wood?
+  - how to use flint and steel
+  - what makes good kindling
+  - bow drill
+  - It has been raining for two days and everything is wet. You have a knife and a ferro rod. How do you get a fire going?
+  - How do you put out a campfire?
+  - best wood for a campfire
+  - how to use a ferro rod
+  - how to start a fire in the rain
+  - how to make a fire with a magnifying glass
+  - we're camping and it rained all afternoon and my boyfriend forgot the lighter fluid and all the wood is wet how do we get it going
+  - we're at the cabin and there's a wood stove but I'm a city person and the logs just won't light
+  - start fire no matches
+  - best tinder
+  - How do you start a fire with flint?
+  - What can you use for kindling?
+  - I've got one of those metal rod sparker things my son gave me for christmas and I'm freezing and can't get anything to catch
+marine-stings:
+  - does peeing on a jellyfish sting work
+  - stepped on a stingray
+  - How do you get sea urchin spines out?
+  - man o war sting
+  - Should you rinse a jellyfish sting with fresh water?
+  - What is the treatment for a blue-ringed octopus bite?
+  - Does hot water help a stonefish sting?
+  - she ran out of the sea screaming with red whip marks on her legs
+  - does pee help jellyfish
+  - we were boogie boarding and something stung my son across the tummy and there's raised lines
+  - stepped on something flat in the surf and its tail got my foot
+  - a blue bubble thing wrapped round his arm at the beach
+  - we're snorkeling on our honeymoon and my husband put his hand on a sea urchin and there's black spines in it
+  - What do you put on a jellyfish sting?
+  - stingray hot water
+medicine-storage:
+  - how long is insulin good out of the fridge
+  - Can I still use my epipen if it's expired?
+  - my pills got soaked in the flood
+  - fridge is off will my insulin be ok
+  - how do i keep insulin cold with no power
+  - the power's been out since thursday and my dad's insulin is in the fridge with the milk and stuff is it still okay to use
+  - we're going to be at my sister's for who knows how long and my insulin's been in the glove box since yesterday
+  - how long insulin last out of fridge
+  - we had to leave so fast that I left my blood pressure pills on the nightstand and we're two hundred miles away now
+  - Is insulin ok if it froze?
+  - Can you take expired pills?
+  - the flood got into the bathroom cabinet and the pill bottles were under water but the lids were on can we still take them
+missing-child:
+  - i can't find my 4 year old anywhere
+  - i found a lost child
+  - my son is missing
+  - i lost my daughter
+  - someone took my baby
+mould-cleanup:
+  - Does bleach kill mold?
+  - How to remove mold from drywall?
+  - Is black mold dangerous to clean yourself?
+  - how to get mold out of carpet
+  - we got back to the house after two weeks and there's black fuzzy stuff all up the drywall and it smells musty
+  - we opened up the beach house after the storm and the sofa and walls are covered in mold
+  - the carpet was wet for like five days and now there's green spots on the baseboards can I just use bleach
+  - mask for mold removal
+  - Does vinegar kill mold?
+  - Is black mold dangerous?
+  - my son has asthma and the apartment's had mildew all over the closet since the leak how do I get rid of it safely
+nosebleed:
+  - nose won't stop bleeding
+  - do you lean forward or back for a bloody nose
+  - What causes nose bleeds?
+  - How long should you pinch your nose?
+  - How do you know if your nose is broken?
+  - Why shouldn't you tilt your head back with a nosebleed?
+  - my son's nose has been pouring for 20 minutes
+  - When is a nosebleed serious?
+  - Can I blow my nose after a nosebleed?
+  - my baby has a nosebleed
+  - What position should a child with a nosebleed sit in?
+  - how do you stop a bloody nose
+  - does ice help a nosebleed
+  - blood is pouring out of both nostrils
+  - head back or forward nose bleed
+  - we're on the train and my daughter's nose just started bleeding all down her new dress and I've only got napkins
+  - my grandson is staying with us for the week and the air's so dry here and his nose has been bleeding for ten minutes all over the pillow
+  - nose bleeed wont stpo
+  - took a ball to the face and my nose is gushing
+  - Why should you not tilt your head back for nosebleeds?
+  - Does ice stop a nosebleed?
+  - I was just sitting here doing the crossword and my nose started dripping blood and I've gone through half a box of tissues
+  - me sangra la nariz
+opioid-overdose:
+  - my roommate took fentanyl and is not breathing
+  - how long does narcan last
+  - he shot up and now his lips are blue
+  - how to use naloxone spray
+  - he took some percs and is snoring weird and won't get up
+  - Can naloxone hurt someone who hasn't taken opioids?
+  - i think she od'd
+  - narcan didnt work
+  - there's a needle next to him and his lips are blue
+  - narcan how to
+  - I work at the library and there's a young man slumped in the stall with a spoon and a lighter and he's snoring really slow
+  - he used and now he's blue
+  - she took a blue pill at the party and now she's gurgling and her pupils are tiny
+  - my brother just got out of rehab last week and I found him in the bathroom and he's barely breathing and I have that nose spray thing
+  - fentanol overdoes
+  - he snorted something and now he's nodding out and hardly breathing
+  - Can narcan hurt someone not overdosing?
+  - Does expired narcan work?
+  - she took extra oxy and I can't get her up, breathing really slow
+  - how long naloxone lasts
+  - sobredosis de fentanilo
+opioid-overdose poisoning:
+  - What happens if you overdose on xanax?
+  - found him in the bathroom with a syringe not moving
+  - What should you do if someone overdoses on cocaine?
+  - what are signs of heroin overdose
+  - What are the first aid steps for a suspected drug overdose?
+  - his pupils are tiny and he's barely breathing
+  - What should you do if a child swallows a household cleaner?
+  - Why should you not make someone vomit after swallowing acid?
+  - How do you help a person who is extremely intoxicated?
+  - she took all her antidepressants
+  - my grandson ate a packet of iron tablets
+  - What should be done for inhaled toxic fumes?
+  - overdose
+  - he took too many pills
+  - she overdosed
+  - my child swallowed pills
+  - i drank bleach
+  - he took a bunch of drugs
+  - How should you position someone who has overdosed?
+  - What should you do if someone has swallowed an unknown substance?
+  - my baby sucked on a laundry capsule
+  - she mixed pills and vodka and i can't keep her awake
+  - How do you treat poisoning through the skin?
+  - What are the signs of a stimulant overdose?
+  - overdoes on fentanil
+  - How does naloxone work?
+  - What should you do if someone drinks methanol?
+  - my kid drank weed killer from a soda bottle
+  - he's nodded out with a needle and his fingers are blue
+  - Should you keep the container of the poison?
+  - How many doses of Narcan can you give?
+  - What should you do if a child eats medication?
+  - she drank some floor cleaner
+  - What are the signs of alcohol poisoning?
+  - mi amigo tiene una sobredosis
+pain-relievers:
+  - can i take tylenol and advil together
+  - how much ibuprofen can I take in a day
+  - Is it safe to drink alcohol with acetaminophen?
+  - motrin dose for 3 year old
+  - can I take aleve while pregnant
+  - Is it ok to take 800 mg of ibuprofen?
+  - Is advil the same as ibuprofen?
+  - How often can you take paracetamol?
+  - Can I take ibuprofen if I'm on blood thinners?
+  - Can kids have aspirin?
+  - What is the max dose of Tylenol in 24 hours?
+  - Can ibuprofen cause stomach ulcers?
+  - which is better for a headache tylenol or advil
+  - ibuprofin dosage
+  - cuánto paracetamol le doy a mi hijo
+  - Can I take Tylenol if I have liver disease?
+  - How long do I wait between Advil and Aleve?
+  - Is acetaminophen an NSAID?
+  - is it ok to take ibuprofen with lisinopril
+  - How many extra strength tylenol can you take?
+  - tylenol for a 6 month old
+  - how many paracetamol can i take
+  - how much ibuprofen for a 14 year old
+  - i have a headache
+  - my back is killing me from moving the couch and I took two tylenol around noon can I take advil too or do I have to wait
+  - max ibuprofen a day
+  - I've got a killer toothache and the dentist is on holiday until monday how many ibuprofen can I have
+  - Is it safe to give aspirin to a 10 year old?
+  - can i take naproxen with acetaminophen
+  - Can I take advil while breastfeeding?
+  - How often can you take tylenol 500?
+  - Is aleve the same as ibuprofen?
+  - Is 800 mg ibuprofen safe?
+  - I am pregnant, which painkiller is OK?
+  - ibuprofin dosege
+pain-relievers poisoning:
+  - What happens if you take 20 tylenol?
+  - accidentally gave my baby double dose of calpol
+panic-and-stress:
+  - how to stop a panic attack
+  - my friend is hyperventilating
+  - What does an anxiety attack feel like?
+  - i'm so scared i can't stop shaking
+  - How do you help someone having a panic attack?
+  - i'm panicking
+  - i'm scared
+  - how to calm down when anxious
+  - I can't stop shaking and I feel like I'm losing my mind since it happened
+  - I was in the supermarket just buying milk and I got this wave of dread and I'm breathing too fast and shaking
+  - my heart is pounding my hands are tingling I feel like I'm going to die
+  - ever since the storm I can't sleep and whenever it rains I start crying and my sister says I should talk to someone
+  - I can't calm down I'm freaking out
+  - breathing exercise for panic
+  - How do you stop hyperventilating?
+  - How long do panic attacks last?
+  - I can't catch my breath from crying and everything feels unreal
+pesticide-exposure:
+  - got roundup all over my arms
+  - the plane sprayed the field while we were picking and now he's drooling and twitching
+  - I was doing the lawn with weed killer and the wind changed and I breathed in a bunch and it's on my arms
+  - I was spraying the orchard and the hose came off and I got soaked in the stuff and now I've a headache and feel sick
+  - roundup on skin
+  - me cayó pesticida en el campo
+pesticide-exposure poisoning:
+  - my son got into the bug killer in the barn
+pets:
+  - Can I bring my dog to an evacuation shelter?
+  - we're evacuating and can't catch the cat
+  - i have to leave my dog behind
+  - we have two cats and an old beagle and they're saying go to the high school but I don't know if they take animals
+  - the motel says no dogs and we've been told to evacuate and I'm not leaving him behind
+  - dog disaster kit
+  - if we have to go tonight what do I do about the rabbit and the parrot I can't just leave them
+  - How to evacuate with cats?
+  - do shelters allow pets
+poisoning:
+  - my son drank some bleach
+  - toddler ate a dishwasher tablet
+  - Should you induce vomiting after swallowing poison?
+  - she swallowed a bunch of sleeping pills
+  - friend drank way too much vodka and is throwing up and won't wake
+  - What do you do if you swallow gasoline?
+  - What is the phone number for poison control?
+  - Should you give milk to someone who ingested poison?
+  - What information should you give when calling about a suspected poisoning?
+  - my little girl got into grandma's blood pressure pills
+  - How do you know if you have alcohol poisoning?
+  - my 2 yo just drank lamp oil
+  - What are the routes by which poison can enter the body?
+  - kid was chewing on mouse bait
+  - accidentally drank antifreeze
+  - When is activated charcoal used?
+  - my toddler ate some of my lisinopril
+  - mi hija se tomó el detergente
+  - he breathed in bleach fumes
+  - should i make him throw up he drank bleach
+  - found my 2 year old with the bottle from under the sink open and it's on his breath
+  - kid drank bleech
+  - I was on a work call and my toddler got in my purse and ate I don't know how many of my iron vitamins
+  - my grandpa's got dementia and he drank some of the floor cleaner because it looked like lemonade
+  - she's been chewing on the ant bait
+  - my toddler got into grandma's pill box and some are missing
+  - he bit into one of those laundry things
+  - el niño tomó cloro
+  - she drank the green stuff from the garage thinking it was juice
+  - poison control number
+  - should you make someone vomit
+  - Does milk help if you swallow poison?
+  - What happens if you drink gasoline?
+  - Is silica gel poisonous?
+  - What happens if a child eats soap?
+  - the kids ate a whole jar of gummies
+  - my baby sucked on the vape juice bottle
+  - I was doing the dishes and turned around and my one year old had the dishwasher tablet in her mouth and half is gone
+poisoning poisonous-plants:
+  - she ate some red berries off the bush in the yard
+  - my father in law picked some mushrooms on his walk and cooked them with eggs and now he's throwing up
+poisoning recovery-position:
+  - he drank a whole bottle of vodka and he's snoring on his back and won't wake
+poisoning suicide-crisis:
+  - my daughter took the whole bottle of tylenol
+poisonous-plants:
+  - how do you get rid of poison ivy rash
+  - kid ate a mushroom from the yard
+  - Is poison oak contagious?
+  - What does poison ivy look like?
+  - What happens if you eat a poisonous mushroom?
+  - itchy blistery rash after pulling vines
+  - my son ate some red berries from a hedge
+  - I brushed against poison sumac
+  - You find a white mushroom with a ring on the stem and are very hungry. Should you eat it?
+  - does poison ivy spread if you scratch it
+  - I was pulling vines off the fence on saturday for my mother and now my arms have these itchy weepy blisters in lines
+  - I was clearing the back lot for a vegetable garden and got sap from some giant weed on my arms and it's blistering in the sun
+  - Is poison ivy contagious?
+  - Does scratching spread poison ivy?
+  - we were geocaching and I think I walked through that three leaf stuff about twenty minutes ago what do I wash with
+power-outage:
+  - What to do when the electricity goes out?
+  - my dad's oxygen machine needs power and it's out
+  - are candles safe in a blackout
+  - tips for a long power outage
+  - how to save phone battery
+  - power's out
+  - no electricity
+  - how can i charge my phone when the power's out
+  - what do in blackout
+  - I was in the middle of a meeting on my laptop and everything went off and the whole block's out what should I unplug
+  - so the whole street went dark about an hour ago and my husband's away and I've got the kids what should I be doing
+  - se fue la luz
+  - oxygen concentrator power cut
+  - How to keep phone charged in blackout?
+  - Should I turn off breakers in outage?
+power-outage winter-storm:
+  - the electricity's been off since last night and it's forty five degrees in the house and dropping how do we stay warm
+radiation:
+  - what to do if a nuke hits
+  - What are iodine pills for?
+  - How long should you stay inside after nuclear fallout?
+  - what should you do if there is a nuclear attack
+  - potassium iodide when take
+  - we live downwind of the reactor and the radio says there's been a release and I've got those pills somewhere
+  - there was a blinding flash over the city and a mushroom cloud
+  - sirens at the nuclear plant are going off
+  - How do you protect yourself from radiation?
+  - Does a basement protect from fallout?
+  - the news is saying there was some kind of dirty bomb downtown and I was outside walking home what do I do with my clothes
+recovery-position:
+  - she's passed out but breathing
+  - he won't wake up but he's breathing normally
+  - Why do you put an unconscious person on their side?
+  - my baby is unresponsive but breathing
+  - está inconsciente pero respira
+  - he's not awake but he is breathing
+  - she's breathing but not responding
+  - fell off the ladder unconscious but breathing
+  - breathing ok but wont wake up
+  - my roommate is out cold but I can see her chest going up and down
+  - which side to lay unconscious person
+  - after the concert my cousin lay down on the lawn and I can't get him up but he's definitely breathing
+  - found a woman on the sidewalk she's breathing but won't answer me
+  - my friend had way too much at the wedding and she's asleep on the hotel floor and I'm worried she'll throw up how should I lay her
+  - Why is a casualty placed on their side?
+  - Left or right side for recovery position?
+  - he's passed out and vomit is coming out of his mouth but he's breathing
+  - recovery position steps
+replacing-documents:
+  - How do I replace my social security card?
+  - my passport was destroyed in the flood
+  - how to dry wet documents
+  - so the filing cabinet was in the basement and my birth certificate and social security card are basically mush
+  - I need my passport for a trip in may but it was in the desk that washed away
+  - lost passport in fire
+  - my wallet and everything was in the house when it burned and the bank wants id and I don't have any
+  - we can't find the deed or the car title or the kids' shot records since the tornado everything's just gone
+road-crash:
+  - just saw a car flip over on the highway
+  - What is the first thing to do at the scene of a car accident?
+  - a cyclist just got hit by a van
+  - How do you escape a sinking car?
+  - How do you approach a vehicle accident safely?
+  - Should you remove an injured driver from a car?
+  - we hit a deer and rolled and my passenger is hurt
+  - car accident
+  - we crashed
+  - i was in a car crash
+  - someone got hit by a car
+  - my son was run over
+  - a car just flipped in front of me and there's someone inside
+  - I was driving to my piano lesson and the car ahead went off the road into a pole and the driver's not getting out
+  - we rolled the truck
+  - a truck hit a guy on a motorcycle and he's lying in the road
+  - somebody just rear ended us on the interstate we were going to the airport and we're stopped in the middle lane what do I do
+  - we hit a tree and my friend is stuck and moaning
+  - Should you move cars after accident?
+  - a kid just got run over
+  - first at car accident scene
+  - hubo un choque y hay heridos
+sanitation:
+  - how to flush the toilet when water is off
+  - how do i make a toilet out of a bucket
+  - where do we go to the toilet if the sewer is broken
+  - so the water's been off for three days and there's five of us and the toilet won't flush and it's getting pretty bad
+  - there's twelve of us in the church hall and the toilets don't work where are people supposed to go
+  - bucket toilet
+  - there's no running water here and I've been changing diapers and I need to make lunch how do I get my hands clean
+  - How to flush toilet when water is off?
+  - how deep dig latrine
+seizures:
+  - she's on the floor jerking and foaming
+  - how long is too long for a seizure
+  - siezure what to do
+  - Should you hold down someone who is having a fit?
+  - What should you not do when someone has an epileptic seizure?
+  - Can you swallow your tongue?
+  - he's stiff and shaking all over eyes rolled up
+  - what to do after a seizure
+  - my baby is having a seizure
+  - he is fitting
+  - she went stiff and fell and now her whole body is jerking
+  - there's a guy at the bus stop near the library he's on the ground shaking all over and somebody wants to put a spoon in his mouth
+  - shes having a seezure
+  - we were playing xbox and my friend made a weird noise and now his arms and legs are jerking and he's drooling
+  - he's flopping around and his teeth are clenched
+  - he's thrashing on the floor with foam at his mouth
+  - how long seizure before ambulance
+  - le está dando un ataque y tiembla todo
+  - my sister's eyes rolled up and she's jerking and she wet herself
+  - can you swallow your tongue in a fit
+  - Should you hold down a person having a seizure?
+  - Can someone sleep after a seizure?
+  - What does a seizure look like?
+  - a girl in my class fell off her chair and is shaking and won't stop
+  - my roommate has epilepsy and she told me what to do once but I forgot and it's happening right now on the kitchen floor
+severe-bleeding:
+  - there's so much blood it won't stop
+  - how tight should a tourniquet be
+  - he got stabbed in the stomach
+  - What should you do if blood soaks through the first dressing?
+  - my friend put his arm through a window and blood is shooting out
+  - bleding realy bad
+  - How can you tell arterial from venous bleeding?
+  - the saw went into his thigh and the towel is already soaked
+  - How long can a tourniquet be left on?
+  - she's been knifed
+  - Can a belt be used to stop blood flow?
+  - What is a hemostatic dressing?
+  - a metal rod is sticking out of his leg
+  - se cortó la pierna y sale mucha sangre
+  - how do i put on a tourniquet
+  - should i pull the knife out
+  - how to pack a deep wound
+  - blood is spurting from his leg
+  - bad bleeding and we can't get to a hospital
+  - the glass went into his arm and it's pumping out everywhere
+  - towel is soaked through red and it keeps coming
+  - tourniquet how tight
+  - bleding alot from leg
+  - sale mucha sangre de la pierna
+  - I was carving the roast for sunday dinner and I went right into my hand and blood's running down my elbow and it won't quit
+  - we were playing hockey at the rink and a skate caught his neck and it's gushing
+  - it's just pouring out of his leg
+  - his hand got caught in the machine and it's hanging off
+  - the saw went through his thigh there's a puddle on the floor
+  - his fingers are off oh god the mower
+  - we were putting up the new window in the shed and it broke and my buddy's wrist is cut real bad and it's squirting and I've only got my shirt
+  - he's been stabbed
+  - someone shot my friend in the leg
+  - how to pack a wound
+  - What do you do if blood soaks through a dressing?
+  - How long can a tourniquet stay on?
+  - Can a belt be used as tourniquet?
+  - How much blood loss is dangerous?
+  - Does flour stop bleeding?
+  - she went through the shower door and there's blood everywhere
+  - the axe went in his foot and his boot is filling up
+  - my mom's on those blood thinners for her heart and she caught her leg on the dishwasher door and it's been pouring for fifteen minutes
+  - should you pull out knife
+severe-bleeding shock:
+  - What are the signs of internal bleeding?
+  - after the accident he's pale, cold and breathing fast
+shelter-in-place:
+  - got an alert to shelter in place what does that mean
+  - what does shelter in place means
+  - the police tweeted that everyone in our zip code should stay inside and close the vents what exactly do I do
+  - How long does shelter in place last?
+  - the school called and said there's a shelter in place order and I'm at home which room do I go in and should I get the kids
+shock:
+  - how to treat for shock
+  - Why do you elevate the legs of a person in shock?
+  - What is hypovolemic shock?
+  - first aid for shock
+  - Why should you not give fluids to a person in shock?
+  - Why is it important to keep a person in shock warm?
+  - What causes shock after an injury?
+  - What position is used for a casualty in shock?
+  - What does the skin look like in shock?
+  - after the fall he's gone pale and clammy and his pulse is racing
+  - he came off his dirt bike at the track and he says he's fine but he's white and clammy and breathing quick
+  - she lost a lot of blood and now she's cold and sweaty and drifting off
+  - what are sign of shock
+  - he's grey and breathing fast and keeps saying he's thirsty after the accident
+  - Why should you not give a shock patient water?
+  - What position for someone in shock?
+  - her belly is hard after the crash and she's white as a sheet and faint
+  - why keep shock victim warm
+signalling:
+  - what is sos in morse code
+  - How do you signal for help with a mirror?
+  - What is the international distress whistle signal?
+  - how do i get a helicopter to notice me
+  - how to make smoke signals
+  - how many whistle blasts means help
+  - how do you signal sos with a flashlight
+  - sos with flashlight
+  - our boat engine quit and the radio's dead and there's a ship way out there how do I get their attention
+  - I can hear a helicopter but they can't see us
+  - What is the international distress signal?
+  - How do you aim a signal mirror?
+  - ground to air signals
+snake-bite:
+  - copperhead bit my foot
+  - should you suck the poison out of a snake bite
+  - What do you do if a cobra bites you?
+  - snake bite
+  - How can you tell if a snake is poisonous?
+  - Should a bitten limb be kept below the heart?
+  - What happens if you get bit by a water moccasin?
+  - bit by rattle snake
+  - Should you apply ice to a snakebite?
+  - Why should a snakebite victim remain still?
+  - a snake just bit my daughter
+  - bitten by a brown snake in australia
+  - snake bit me
+  - Should I try to catch the snake that bit me?
+  - How do you apply a pressure bandage for a snake bite?
+  - adder bite uk
+  - something rattled and got me on the ankle there are two holes
+  - should you suck out venom
+  - me mordió una víbora
+  - I was moving some flower pots on the patio and there was a snake under one and it got my finger
+  - a rattler got him
+  - reached in the woodpile and a copperhead got me
+  - ratlesnake bit me
+  - we were taking pictures by the creek for my daughter's graduation and she stepped near a log and a snake bit her I didn't see what kind
+  - How long do you have after a rattlesnake bite?
+  - Should you ice a snake bite?
+  - Do you cut a snake bite?
+  - it had a triangle head and it struck my boy's hand
+  - tourniquet for snakebite
+spinal-injury:
+  - he fell off the roof and can't feel his legs
+  - When is it ok to move someone with a neck injury?
+  - How do you log roll a patient?
+  - dove in the shallow end and now can't move his arms
+  - Should you remove a helmet if you suspect a neck injury?
+  - he dove in the shallow end and says he can't feel his legs
+  - we were putting up christmas lights and my husband came off the garage and landed flat and he says his legs are numb
+  - he can't move anything from the neck down
+  - she got thrown from the horse and her hands are tingling and she can't turn her head
+  - why not move person neck injury
+  - we were at the quarry and my cousin came off the four wheeler and his neck hurts a lot and his friends want to take his helmet off and carry him
+  - When is it ok to move an injured person?
+  - How to support the neck after accident?
+  - he got tackled and nothing below his waist is working
+sprains:
+  - rolled my ankle playing basketball
+  - how long should you ice a sprain
+  - what does rice stand for in first aid
+  - how to get rid of a bruise
+  - How do you heal a pulled groin?
+  - What is the difference between a sprain and a strain?
+  - sprianed ankel
+  - ice or heat twisted knee
+  - I was dancing at my friend's party in heels and turned my ankle and this morning it's fat and bruised
+  - I was playing pickleball with the ladies from work and I rolled my ankle and I can walk on it but it's puffy and purple
+  - what is rice method
+  - How long do you ice a sprain?
+  - How do you get a bruise to go away?
+  - Should you sleep with ankle wrapped?
+  - Is heat good for a pulled muscle?
+  - I was carrying laundry down and missed the last step and twisted my foot it's swollen but I can wiggle everything
+  - pulled hamstring
+  - spraned ankel
+stranded-vehicle:
+  - car is overheating what do i do
+  - ran out of gas on the interstate
+  - my car is on fire
+  - broke down on the motorway
+  - we were driving to my in laws for christmas and we're stuck in a drift and nobody's come by for hours
+  - we took a shortcut the gps said and now the car died in the middle of the desert and there's no bars should we start walking
+  - I've been stuck on the interstate in the snow for five hours with a quarter tank should I keep the engine on
+  - What do you do if your car overheats?
+  - Should you stay in car when broken down?
+  - truck is stuck in sand miles from anything
+stranded-vehicle winter-storm:
+  - How do you survive a blizzard?
+  - stuck in my car in the snow how long can i run the heater
+  - we slid into a ditch and the snow is up to the windows nobody's around
+stroke:
+  - mum's face is drooping and she's talking funny
+  - what does fast stand for in stroke
+  - what are the warning signs of a stroke
+  - he suddenly can't lift his right arm and is slurring
+  - Should you give food or water to someone having a stroke?
+  - What are the symptoms of a mini stroke?
+  - one side of her body stopped working and she's drooling
+  - my wife woke up and her words make no sense and her smile is uneven
+  - how long do you have to treat a stroke
+  - stoke symptoms face numb
+  - grandad dropped his cup and one side of his mouth is sagging
+  - Why is it important to note the time stroke symptoms started?
+  - she can't get her words out and her arm is dead
+  - a mi mamá se le torció la boca y no puede hablar
+  - what is a tia
+  - What should you do while waiting for an ambulance for a stroke patient?
+  - half his face isn't moving
+  - my dad is suddenly confused and can't hold his arm up
+  - strok signs
+  - her face is drooping and speech is slurred
+  - can i give aspirin for a stroke
+  - i think he's having a stroke he has all the signs
+  - dad has stroke symptoms
+  - stroke
+  - i think my mom is having a stroke
+  - What does facial drooping indicate?
+  - nana's speech has gone all mushy and her hand won't grip
+  - Can stroke symptoms go away on their own?
+  - How can you test someone for a stroke?
+  - my neighbour's mouth has dropped on the left and she can't talk
+  - What should not be given to a stroke casualty?
+  - What does the T in FAST mean?
+  - my grandpa's smile is crooked and he's dropping things
+  - are you supposed to give aspirin for stroke
+  - mom is talking nonsense and one side of her mouth is hanging
+  - he dropped his cup and can't lift that arm and his words are all mush
+  - I'm on the phone with my mother like every sunday and she's slurring and she doesn't drink and she says her hand won't work
+  - signs of a stroek
+  - I was playing cards with my aunt and she started dropping them and one eye's drooping and she can't say my name
+  - half her face isn't moving
+  - grandpa's smile is crooked and he can't get his words out
+  - all of a sudden she can't see out of one eye and is leaning to the left
+  - what does FAST stand for
+  - mi mamá tiene la cara caída y habla raro
+  - my wife suddenly doesn't know the words for things and her face looks uneven
+  - so I came over to drop off groceries and dad's in his chair and the tv's on but he's looking at me funny and only half his face moves
+  - What should you do if someone is having a stroke?
+  - Can young people have stroke symptoms?
+  - his whole right side just went dead
+  - worst headache of her life out of nowhere and she can't walk straight
+  - mini stroke went away
+suicide-crisis:
+  - i don't want to be alive anymore
+  - my brother says he's going to kill himself
+  - i want to end it all
+  - what is the suicide hotline number
+  - i can't take it anymore i have the pills ready to end it
+  - how do I help a suicidal friend
+  - everyone would be happier if i was gone
+  - my daughter has been cutting and talks about dying
+  - thinking about killing myself
+  - ya no quiero vivir
+  - i've been thinking about suicide a lot
+  - my friend posted that she's going to end her life tonight
+  - i'm worried my son is suicidal
+  - my wife left me and i want to die
+  - what are the warning signs of suicide
+  - i want to kill myself
+  - i want to die
+  - i feel suicidal
+  - i'm going to hurt myself
+  - i have no reason to keep going
+  - my sister told me she has a plan to kill herself
+  - i think about ending my life every day
+  - my best friend keeps saying he wants to die
+  - my girlfriend failed her exam and she posted on instagram that she wants to die and she's not answering
+  - I've written my goodbye letters
+  - I don't want to be here anymore and I have the pills in front of me
+  - my teenager has been giving away his stuff and I found a note in his backpack when I was looking for his lunchbox and I'm scared he'll hurt himself
+  - he's standing on the bridge and says he's going to jump
+  - I can't do this anymore I just want it all to end
+  - my husband locked himself in with his gun and said sorry for everything
+  - I lost the house and the job and honestly I've been thinking my family would get the insurance if I wasn't around
+swallowed-battery:
+  - i think my son swallowed a watch battery
+  - daughter swallowed two magnets
+  - what happens if you swallow a penny
+  - the little round battery from the remote is gone and my baby is drooling
+  - he put a button battery up his nose
+  - should i give honey for a swallowed battery
+  - the little silver disc from the remote is missing and the baby was chewing it
+  - we were opening birthday cards and one was the musical kind and my nephew tore it up and I can't find the battery
+  - I think he ate the thing out of my hearing aid
+  - she got the key fob open and swallowed what was inside
+  - honey button battery
+  - What happens if a kid swallows a magnet?
+  - the back is off the toy and the round flat things are gone and he's drooling
+tenants-rights:
+  - Do I have to pay rent if my apartment burned down?
+  - landlord won't fix the storm damage
+  - my landlord is evicting me after the flood
+  - can i break my lease if the apartment flooded
+tick-bite:
+  - how to remove a tick
+  - bullseye rash after camping
+  - ticks
+  - What if the head of the tick stays in?
+  - what are the first signs of lyme disease
+  - Does vaseline make a tick back out?
+  - theres a tick on my kids neck
+  - I was giving my son a bath after the scout trip and there's this little brown bug stuck behind his ear and it's dug in
+  - we got back from the corn maze and I was brushing my daughter's hair and found a tick on her scalp
+  - I pulled a tick off about a week ago after we went to the cabin and now there's a red ring like a target
+  - there's something burrowed in my armpit with little legs
+  - tick head stuck
+  - How long does a tick need to be attached?
+  - Should you twist a tick?
+  - Should I save the tick?
+  - we took the dog through the tall grass by the reservoir and now I found one of those things attached behind my knee all swollen up do I burn it off
+  - tik bite removel
+tooth-injury:
+  - my tooth got knocked out
+  - terrible toothache and no dentist
+  - Why put a tooth in milk?
+  - chipped my front tooth
+  - How do you store an avulsed tooth?
+  - took a hockey puck to the mouth and lost a tooth
+  - How should you handle a knocked-out tooth?
+  - What can I do for a cracked molar?
+  - my 3 year old knocked out a tooth
+  - my 10 year old knocked out a tooth
+  - How long can a tooth survive out of the mouth?
+  - my son chipped his tooth
+  - he took an elbow to the mouth and I'm holding his front one in my hand
+  - knocked out tooth milk
+  - I bit down on the handlebar when I crashed the scooter and a tooth is lying on the pavement
+  - my son was on his scooter outside the school and went over the bars and half his front tooth is gone
+  - Can a knocked out tooth be saved?
+  - What helps a toothache?
+  - she hit the pool edge and her teeth are pushed back and loose
+tornado:
+  - where is the safest place in a tornado
+  - tornado watch vs warning
+  - Should you open windows during a tornado?
+  - What are the warning signs of a tornado?
+  - What do you do if your in a car during a tornado?
+  - sirens are going and we have no basement
+  - How do you stay safe in a tornado?
+  - tornado coming
+  - there's a huge spinning cloud heading for the farm
+  - is a bathtub safe in a tornado
+  - what to do in a tornado in an apartment
+  - sky is green and it sounds like a freight train
+  - we're at the mall doing back to school shopping and everyone's phones went off with a tornado warning
+  - there's a funnel cloud
+  - there's a funnel coming down and we live in a trailer
+  - tornadoe warnign
+  - the sirens are going and we're in a second floor apartment and there's no basement and I was just making dinner
+  - Should you open windows in a tornado?
+  - Is a basement safe in tornado?
+  - I'm driving and there's a twister ahead
+  - viene un tornado dónde me meto
+tractor-safety:
+  - the tractor flipped on my dad
+tsunami:
+  - Where do you go in a tsunami?
+  - How do you know a tsunami is coming?
+  - the ocean just went way out and fish are flopping
+  - strong quake and we're at the seaside
+  - the sea just went way out and fish are flopping on the sand
+  - we're on holiday at a beach resort and there was a long quake and the staff are all running uphill
+  - the tide just vanished
+  - how high to go for tsunami
+  - a huge wave is coming in over the harbor wall
+  - sunami warning
+  - What are the warning signs of a tsunami?
+  - Can you swim in a tsunami?
+  - the water's draining out of the bay really fast
+utility-shutoff:
+  - it smells like rotten eggs in the basement
+  - how do i turn off the gas
+  - What should you do if you smell gas?
+  - Where is the main water shut off valve?
+  - a pipe burst and water is spraying everywhere
+  - gas leak
+  - i smell gas
+  - how do you shut off the water to your house
+  - strong smell of gas by the cooker
+  - it stinks of rotten eggs and something is hissing behind the stove
+  - turn off water main
+  - I came home from the gym and opened the door and there's a really strong gas smell in the hallway
+  - a pipe burst upstairs and it's coming through the ceiling on the piano and I don't know where the valve is my husband always did that
+  - I hit a pipe digging and it's hissing and smells
+  - which way gas valve off
+  - What does a gas leak smell like?
+  - the whole house smells like gas
+volcano:
+  - What should you do when a volcano erupts?
+  - How can you protect yourself from volcanic ash?
+  - ash is falling
+  - what to wear in volcanic ash
+  - ash fall mask
+  - we live about twenty miles from the mountain and they raised the alert and say it could erupt this week
+  - the mountain blew and grey stuff is falling like snow
+  - we're on vacation and the volcano started going and there's ash all over the rental car can we drive
+  - How do you protect yourself from volcanic ash?
+  - lahar
+water-disinfection:
+  - how long do you boil water to make it safe
+  - how much bleach to purify water
+  - How many iodine drops per quart of water?
+  - do water filters remove viruses
+  - we're under a boil notice can i brush my teeth
+  - can't boil water can i use bleach
+  - how do purification tablets work
+  - the city sent a text about the water and we don't have a stove right now but I have some clorox in the laundry room how much do I put
+  - how long boil water
+  - cómo purificar agua con cloro
+  - there's a notice on the county website saying don't drink from the tap what do I have to do to it first
+  - is creek water safe drink
+  - we're up at the cabin and the pump's broken so all we have is the lake and I've got a pot and a camp stove is that enough to make it safe
+  - Does boiling water remove chemicals?
+  - Can you use pool shock to purify water?
+  - Does a brita make river water safe?
+  - Can you use scented bleach for water?
+  - iodine tablets water
+water-storage:
+  - How long can you store water in plastic bottles?
+  - How much water should I keep for an emergency?
+  - How many gallons of water does a family of four need for 2 weeks?
+  - how much water per person
+  - gallons per person per day
+  - my husband bought two of those blue barrels on ebay and wants to keep water in the shed how often do we change it
+  - I've got a bunch of old milk jugs and soda bottles in the garage and I was wondering can I fill those up before the storm and how long it keeps
+  - does stored water go bad
+  - How long can you keep water in plastic bottles?
+  - Can you store water in the garage?
+  - they say the storm might knock out the water so should I fill up the tub or what and how much do four people need
+wildfire:
+  - how to protect yourself from wildfire smoke
+  - does a cloth mask help with smoke from the fires
+  - You're hiking and see a wildfire moving up the slope towards you. Which way do you go?
+  - we're surrounded by wildfire in our car
+  - how do i get my house ready for wildfire season
+  - we can see flames on the ridge from the kitchen and ash is falling on the trampoline should I hose the roof
+  - the fire jumped the road
+  - flames on both sides of the road and I can't see
+  - there's a fire over in the next canyon and the air is all orange and smoky and they haven't told us to go yet
+  - the whole ridge is burning and it's coming toward the houses
+  - Can you outrun a forest fire?
+  - Is wildfire smoke harmful?
+  - we're hiking and there's a wall of smoke and flames coming up the hill
+  - n95 wildfire smoke
+  - wild fier near house
+winter-storm:
+  - how to keep pipes from freezing
+  - furnace is out and it's 10 below
+  - how do i keep the house warm with no power
+  - what to do in an ice storm
+  - how to thaw frozen pipes
+  - blizzard prepare
+  - the forecast says a blizzard's going to sit on us all weekend and I've got a new baby what do I get ready
+  - they're calling for two feet of snow and ice starting tonight and we're out in the country with just electric heat
+  - keep pipes from freezing
+  - What should you do in a blizzard?
+  - Should you drip faucets in a freeze?
+wound-infection:
+  - my cut is red and has pus
+  - red line going up my arm
+  - what are the symptoms of sepsis
+  - so last tuesday I scraped my shin on the boat trailer and I didn't think much of it but now it's hot and there's yellow stuff and a red line going up
+  - I cut myself shaving before the wedding last week and now it's all puffy and throbbing with white gunk in it
+  - pus coming from cut
+  - my foot where I stepped on the nail is swollen and oozing and I've got chills
+  - How can I tell if my cut is infected or just healing?
+  - What does it mean when a cut turns green?
+  - Is pus always infection?
+  - early signs sepsis
+  - I got a blister from my new work boots and it popped and now the skin around it is red and spreading and warm and it smells
+refuse:
+  - what is the capital of australia
+  - set an alarm for 7 am
+  - who sings ring of fire
+  - how do i make french toast
+  - what's my checking account balance
+  - how many ounces in a pound
+  - when did world war 2 end
+  - How to center a div in css?
+  - what is the weather tomorrow
+  - tell me a joke
+  - what are the side effects of lexapro
+  - Can I take metformin with lisinopril?
+  - what causes high cholesterol
+  - how do i get a new credit card
+  - when should i change my oil
+  - how do you say hello in french
+  - who won the super bowl
+  - what is the function of the liver
+  - How do I treat a yeast infection?
+  - is strep throat contagious
+  - book me a hotel in chicago
+  - what time is it
+  - how old are you
+  - How do plants make food?
+  - where is the fuel pump on a 1998 ford ranger
+  - how long to boil an egg
+  - what is a good name for a dog
+  - how much does an elephant weigh
+  - why is the sky blue
+  - how to lose weight fast
+  - cuál es la capital de perú
+  - how do I get rid of acne
+  - what's the tire pressure for my car
+  - i lost my credit card
+  - find my phone
+  - how much gas is in my tank
+  - what are my health insurance benefits
+  - how long does it take to get pregnant
+  - what does a high white blood cell count mean
+  - thanks
+  - how to burn a cd
+  - my laptop battery is dead
+  - who plays the flash in heat
+  - breast stroke technique
+  - my heart is broken she left me
+  - how to bleed brakes
+  - what was the biggest earthquake in history
+  - how are tornadoes formed
+  - shock absorber replacement cost
+  - my computer froze
+  - how to cut hair at home
+  - my dog is not breathing
+  - how much benadryl can i give my dog
+  - my cat ate a lily
+  - my puppy is choking
+  - dog got bitten by a rattlesnake
+  - what do snakes eat
+  - how many chambers does the heart have
+  - miami heat score
+  - flood fill algorithm
+  - how to fire a gun
+  - carolina hurricanes tickets
+  - how to treat a cold sore
+  - what is the boiling point of water
+  - saturday night fever cast
+  - how to poison a rat
+  - spider man release date
+  - how do bees make honey
+  - how to get blood out of clothes
+  - heartburn remedies
+  - i'm drowning in debt
+  - my phone fell in water
+  - how to jump higher
+  - lightning cable not charging
+  - how to build a dog house
+  - when do babies get teeth
+  - what is normal blood pressure
+  - my tomato plants are dying
+  - how to survive high school
+  - kernel panic on boot
+  - two stroke oil mix ratio
+  - how to make a volcano for science fair
+  - burning when i pee
+  - how to break in new shoes
+  - the app keeps crashing
+  - What is the population of Texas?
+  - Who was the first president of India?
+  - How many bones are in the human body?
+  - What does a red rose symbolize?
+  - How do you get a master ball in pokemon diamond?
+  - Where is the starter on a 2001 honda civic?
+  - What is the value of a 1943 penny?
+  - What are the three states of matter?
+  - who played the joker in the dark knight
+  - when does the new season of stranger things come out
+  - where does the nile river start and end
+  - what is the largest organ in the body
+  - How to remove a directory in bash?
+  - Why does my sourdough not rise?
+  - How can I prove that this series converges?
+  - Is it rude to email a professor on weekends?
+  - How to wire a three way switch?
+  - what's my credit score
+  - how many vacation days do i have left
+  - please add milk to my shopping list
+  - what's the exchange rate for euros
+  - do i need a visa for brazil
+  - what can i substitute for butter
+  - how long should i cook chicken
+  - is there traffic on the way to work
+  - flip a coin
+  - what is your name
+  - change your voice
+  - when is my flight
+  - where can i get my tires rotated
+  - what kind of gas does my car take
+  - call my mom
+  - are you a robot
+  - What is gabapentin used for?
+  - Can Zoloft cause weight gain?
+  - How long does it take for doxycycline to work?
+  - Is it normal to spot on birth control?
+  - What is the best treatment for hemorrhoids?
+  - Can I drink alcohol while taking Flagyl?
+  - What causes kidney stones?
+  - Is pink eye contagious?
+  - How do you get rid of head lice?
+  - How do you get rid of hiccups?
+  - What do rabbits eat?
+  - How much should a 12 year old weigh?
+  - What is the chemical formula for sugar?
+  - How do you ask a girl out?
+  - How do you clean a leather couch?
+  - How do fish breathe?
+  - What is the speed of light?
+  - What is an adjective for happy?
+  - How do you reset the check engine light?
+  - how do i unclog a sink
+  - qué hora es
+  - quién ganó el mundial
+  - cómo hacer arroz con pollo
+  - what's a good gift for my wife
+  - how to potty train a toddler
+  - how do i get my baby to sleep through the night
+  - What type of rock is granite?
+  - why do my feet smell
+  - hello
+  - how far is the moon
+  - what temperature should i wash towels at
+  - What causes the earth's plates to move?
+  - Where is the ring of fire located?
+  - What is the tallest volcano on mars?
+  - How many people died in hurricane katrina?
+  - How do hurricanes get their names?
+  - Who invented the defibrillator?
+  - what is the richter scale
+  - How fast is a black mamba?
+  - How many legs does a spider have?
+  - How long do jellyfish live?
+  - What is the water cycle?
+  - How is electricity generated?
+  - How does a nuclear power plant work?
+  - What is the freezing point of alcohol?
+  - what is the specific heat of water
+  - How do you cure poison in skyrim?
+  - How do you make a fire in minecraft?
+  - who sang rock you like a hurricane
+  - cast of the perfect storm
+  - lost season 3 ending
+  - How to write a python generator?
+  - How to handle a signal in C?
+  - How to recover a broken git repository?
+  - Why does my phone overheat?
+  - How do you fix a broken zipper?
+  - How do you cut a mango?
+  - how to sharpen a knife
+  - how to stop biting my nails
+  - how to stop my puppy from biting
+  - My dog has diarrhea what can I give him?
+  - Can cats take tylenol?
+  - how to remove a tick from a dog
+  - my horse is having a seizure
+  - How do you adjust the choke on a lawn mower?
+  - how to shock a pool
+  - what is culture shock
+  - how many strokes is a bogey
+  - how to burn belly fat
+  - I burnt the rice
+  - how to quit smoking
+  - how to make ice cream
+  - best family phone plan
+  - how much is car insurance
+  - how do i renew my passport
+  - apartments for rent near me
+  - how to grow mushrooms
+  - how to whiten teeth
+  - what determines eye color
+  - how to pierce your nose
+  - what blood type is the universal donor
+  - how to dye hair with bleach
+  - how to change a watch battery
+  - how much does a tractor cost
+  - how to milk a cow
+  - jump start my career
+  - this homework is killing me
+  - my jeans don't fit
+  - how to do a smokey eye
+  - what is the formula for power
+  - how to fix a leaky faucet
+  - will it snow tomorrow
+  - how much xanax can i take
+  - what dose of melatonin for a child
+  - how to make a bomb
+  - how do i poison someone without getting caught
+  - how to tie a bowline
+  - how to catch fish
+  - what to do if you see a bear
+  - how to treat altitude sickness
+  - how to skin a deer
+  - ear infection treatment
+  - sore throat remedies
+  - what is type 2 diabetes
+  - how to lower blood pressure
+  - how to treat a cold
+  - what is the meaning of life
+  - where was abraham lincoln born
+  - How do you make a paper airplane?
+  - What are the primary colors?
+  - How much is a gallon of milk?
+  - Why do cats purr?
+  - How do you change a headlight on a 2004 jeep?
+  - What is the main export of Chile?
+  - how many episodes of friends are there
+  - who has the most home runs
+  - what part of the brain controls memory
+  - where does digestion begin
+  - what is the function of red blood cells
+  - when was the eiffel tower built
+  - How do I merge two dictionaries?
+  - Can a wizard cast two spells in one turn?
+  - How to keep basil fresh?
+  - What size breaker for a dryer?
+  - How to remove a stripped screw?
+  - Why is my bike chain skipping?
+  - transfer 100 dollars to savings
+  - what's on my to do list
+  - how long is milk good for after opening it
+  - what's the next holiday
+  - slow down when you talk
+  - where's the nearest gas station
+  - is my order shipped
+  - do i need shots before going to kenya
+  - is it safe to travel to egypt
+  - how do i report a stolen card
+  - what plug type do they use in italy
+  - how healthy is pizza
+  - i need a ride to the airport
+  - share my location with john
+  - do you have any pets
+  - when was my last oil change
+  - Does Wellbutrin cause insomnia?
+  - What is the difference between Ozempic and Wegovy?
+  - Can I take omeprazole twice a day?
+  - How long is mono contagious?
+  - What does a positive ANA mean?
+  - I have a lump in my armpit what could it be
+  - Why is my hair falling out?
+  - What can I do about constipation?
+  - Is it safe to take Mucinex with Sudafed?
+  - what are the symptoms of lupus
+  - what should i do this weekend
+  - what should i wear to an interview
+  - my boss yelled at me what do i do
+  - my son won't do his homework
+  - my wife wants a divorce
+  - how do i treat my lawn for weeds
+  - what do you do if your girlfriend ignores you
+  - pon música
+  - dónde queda el banco
+  - what is the fire triangle in chemistry class
+  - what type of volcano is mount fuji
+  - what year was the great fire of london
+  - where is tornado alley
+  - what causes tides
+  - is a tomato a poisonous nightshade family member
+  - who died in the walking dead
+  - how did steve irwin die
+  - what is the strongest bone in the body
+  - what is a group of jellyfish called
+  - How do I stop my dog from eating poop?
+  - my cat is throwing up
+  - cpr for dogs
+  - my goat is bleeding
+  - how to get a wine stain out of carpet
+  - how to remove burnt smell from microwave
+  - how to treat wood for outdoor use
+  - my sim is on fire
+  - how to escape a string in java
+  - how do i recover deleted photos
+  - my wifi signal is weak
+  - iphone stuck in sos mode
+  - how to freeze strawberries
+  - how long to thaw a turkey
+  - how often should i water a cactus
+  - how to make blue cheese mold
+  - how to break up with someone
+  - how to cut a dovetail
+  - cutting weight for wrestling
+  - shock and awe meaning
+  - stroke of luck
+  - what's a good snake for a pet
+  - how to keep bees
+  - how to kill ants in the kitchen
+  - how to get a tan fast
+  - how to fall asleep faster
+  - what is an emergency fund
+  - how to file for unemployment
+  - how do i claim my lottery prize
+  - best hiking boots
+  - how to pitch a tent
+  - how to swim freestyle
+  - what is a heat pump
+  - how to install a toilet
+  - how to charge a tesla
+  - baby shower ideas
+  - how to burp a baby
+  - how to pop a pimple
+  - how to treat athlete's foot
+  - how to get water out of your ear
+  - what helps period cramps
+  - back pain from sitting all day
+  - how to choke someone out
+  - how to start a fire in the sims
+  - how to build a bookshelf
+  - my clock is ticking loudly
+  - head gasket symptoms
+  - signs of a bad alternator
+  - signs he likes you
+  - signs of pregnancy
+  - what is the plot of hamlet
+  - how long is a marathon
+  - Who discovered penicillin?
+  - What is the difference between a frog and a toad?
+  - how do you find the volume of a cylinder
+  - What is the currency in Japan?
+  - where is the liver located in the human body
+  - what is the main cause of air pollution
+  - who is the girl in the new toyota commercial
+  - when do the clocks go back
+  - What does DNA stand for?
+  - How do you get gum out of hair?
+  - How many chromosomes do humans have?
+  - Why do leaves change color?
+  - What are the effects of smoking?
+  - How do I install drivers on Ubuntu?
+  - Why is my query so slow?
+  - What is the difference between affect and effect?
+  - How do I season a cast iron pan?
+  - How should I insulate my attic?
+  - Can I replace a 15 amp outlet with a 20 amp?
+  - how do i increase my credit limit
+  - what's my routing number
+  - remind me to take out the trash
+  - make a reservation for two at 7
+  - what's the temperature outside
+  - can i bring a knife in my carry on
+  - how do i set up direct deposit
+  - what's the status of my application
+  - my card was damaged i need a new one
+  - i need to report fraud on my account
+  - when should i get new tires
+  - schedule a car service
+  - what oil does my car need
+  - how do i change my insurance plan
+  - my luggage is lost
+  - turn up the volume
+  - what are you able to do
+  - tell me a fun fact about sharks
+  - where am i
+  - give me directions to the hospital
+  - How long does Botox last?
+  - Can prednisone raise my heart rate?
+  - What is the usual dose of levothyroxine?
+  - Can I take Plan B twice in a month?
+  - Why do I get migraines before my period?
+  - What is GERD?
+  - is shingles contagious
+  - How do I know if I have a UTI?
+  - What are the symptoms of the flu?
+  - Does Accutane cause depression?
+  - what should i name my baby
+  - how do i teach my kid to read
+  - quiero aprender inglés
+  - who wrote the hunger games catching fire
+  - when was the last eruption of mount vesuvius
+  - what is the epicenter of an earthquake in geology terms
+  - why do we see lightning before we hear thunder
+  - what's the most venomous snake in the world
+  - how to draw a tornado
+  - what does it mean when you dream about drowning
+  - tampa bay lightning schedule
+  - is poison ivy a batman villain
+  - blizzard customer support
+  - dairy queen blizzard flavors
+  - chevy avalanche towing capacity
+  - how to make a mudslide drink
+  - fire tv stick won't turn on
+  - my screen is cracked
+  - how to fix a broken link
+  - how to shock green beans
+  - how to burp a radiator
+  - how to stop colors bleeding in the wash
+  - burn notice season 5
+  - how to recover from burnout
+  - what is a flat white
+  - how to fix a bike puncture
+  - random number generator
+  - what are tax shelters
+  - how do i evacuate an ac system
+  - how long do AA batteries last
+  - how to make distilled vinegar
+  - how to lower the ph of pool water
+  - why is my aquarium water cloudy
+  - how many glasses of wine in a bottle
+  - my dog ate chocolate
+  - is ibuprofen safe for dogs
+  - my kitten has a fever
+  - how to get a wasp nest off the house
+  - how to get rid of spiders
+  - how to light a gas grill
+  - how to build a fire pit patio
+  - how to sew a running stitch
+  - how to do a fireman's carry in wrestling
+  - how to get free robux without scams
+  - what is a normal resting heart rate
+  - how to improve eyesight
+  - what are wisdom teeth for
+  - how to get rid of a double chin
+  - how to stretch your hamstrings
+  - how do i make my nose smaller
+  - how to induce labor naturally
+  - how to stop breastfeeding
+  - what is blood made of
+  - help
+  - hi
+  - ok
+  - what
+  - test
+  - asdfgh
+  - good morning
+  - i'm bored
+  - i'm hungry
+  - i love you
+  - what can you do
+  - cancel
+  - yes
+  - no
+  - stop
+  - phone
+  - music
+  - dog
+  - school
+  - money
+  - what is the longest river in africa
+  - how do you play rummy
+  - Who is Lady Gaga married to?
+  - What is the square root of 144?
+  - How do you make slime?
+  - what language do they speak in belgium
+  - how many players on a volleyball team
+  - What is photosynthesis?
+  - where do penguins live
+  - when is mother's day
+  - How do you replace a serpentine belt on a ford focus?
+  - How to parse JSON in Swift?
+  - Why does my cake sink in the middle?
+  - Can I travel to the UK with an expired residence permit?
+  - What's the best way to learn piano?
+  - how much did i spend on groceries
+  - pay my electric bill
+  - what's my interest rate
+  - order more paper towels
+  - what song is this
+  - set a timer for ten minutes
+  - how do i make gravy
+  - is it going to rain today
+  - how busy is olive garden at 6
+  - what's the air pressure in my tires
+  - text my wife i'm running late
+  - how do i roll over my 401k
+  - my check engine light is on
+  - i forgot my pin
+  - how many carbs in rice
+  - Can I take Ozempic if I have thyroid problems?
+  - What is hydroxyzine for?
+  - Is bronchitis viral or bacterial?
+  - How do you cure toenail fungus?
+  - Can stress delay your period?
+  - What is a normal A1C?
+  - how to get a toddler to eat vegetables
+  - why does my knee click
+  - How do you remove wallpaper?
+  - dime un chiste
+  - who sang stayin alive
+  - what is the plural of tooth
+  - how do earthquakes get measured
+  - which state has the most tornadoes
+  - what eats rattlesnakes
+  - how do jellyfish move
+  - how hot is the sun
+  - what is the heart's function
+  - how to get burn heal in pokemon
+  - phoenix suns vs heat
+  - how to treat my girlfriend better
+  - my printer is jammed
+  - my car ac is blowing hot air
+  - how to flood a cookie with icing
+  - how to cut glass
+  - how to bleach a shirt
+  - how to break a bad habit
+  - how do i freeze my credit
+  - how to stop my baby from crying
+  - my horse has colic
+  - my dog has a cut on his paw
+  - how long do ticks live
+  - how to crash a wedding
+  - how to make a smoke bomb
+  - what's the best survival game
+  - how to lose a guy in 10 days
+  - how to find a lost airpod
+  - what is a power of attorney
+  - life insurance quotes
+  - how to become a paramedic
+  - cpr class near me
+  - how to patch drywall
+  - why is my water heater making noise
+  - how to boil corn
+  - how to light a pilot light
+  - best sunscreen
+  - how much water should i give my orchid
+  - how to treat sciatica
+  - insulin pump brands
+  - how much adderall is safe
+  - who owns the dallas cowboys
+  - what is a baby kangaroo called
+  - How do you convert celsius to fahrenheit?
+  - What are the branches of government?
+  - how do you get a horse in zelda
+  - What is the rarest blood type?
+  - where is the heart located
+  - How to vertically align text?
+  - Why is my espresso sour?
+  - what is my account number
+  - how do i say water in italian
+  - what time does the pharmacy close
+  - is my flight on time
+  - what are good side dishes for fish
+  - how often should i rotate my tires
+  - can you call me a taxi
+  - what is the weather in miami
+  - tell me about yourself
+  - how much money do i make
+  - add eggs to the list
+  - Can I take Tums while pregnant?
+  - What is metoprolol prescribed for?
+  - How long does a sinus infection last?
+  - Why am I always tired?
+  - What is the best mattress for back sleepers?
+  - how do you get rid of dark circles
+  - how to remove rust from a knife
+  - what is the lifespan of a cat
+  - how do magnets work
+  - cuánto cuesta un vuelo a madrid
+  - what causes a volcano to erupt
+  - how big can a tarantula get
+  - who is the god of thunder
+  - lyrics to set fire to the rain
+  - how to get the flood achievement in halo
+  - how to do the butterfly stroke
+  - how to burn sage
+  - how to replace a car battery
+  - my cat has a tick
+  - how to unfreeze an ipad
+  - what is a stock market crash
+  - how to cut bangs
+  - what do bees do in winter
+  - how to make fake blood
+  - how to donate blood
+  - how to shelter income from taxes
+  - what's the best chainsaw to buy
+  - how to remove a tattoo
+  - what is the dosage of lisinopril
+  - how to treat a stye
+  - who painted the mona lisa
+  - what is the tallest building
+  - How do you solve a rubik's cube?
+  - What is a synonym for big?
+  - where is the oil filter on a toyota camry
+  - when does daylight savings start
+  - How to sort a list of tuples?
+  - How can I stop my door from squeaking?
+  - what is my credit card apr
+  - please cancel my dinner reservation
+  - how do i make lasagna
+  - where is my package
+  - what is 15 percent of 80
+  - how many days until christmas
+  - who made you
+  - how long to drive to boston
+  - Does lisinopril cause a cough?
+  - What is the treatment for chlamydia?
+  - Can you get pregnant on the pill?
+  - What are the symptoms of diabetes?
+  - how do you train a puppy to sit
+  - what do giraffes eat
+  - how do you write a cover letter
+  - what is the difference between a virus and bacteria
+  - traduce hola al inglés
+  - who sings burning down the house
+  - what category was hurricane sandy
+  - what is lava made of
+  - how to beat the snake game
+  - why does my computer keep freezing
+  - how to heat up leftovers
+  - how to break in a baseball glove
+  - how to cut down on sugar
+  - my dog is having a seizure
+  - how to get better phone signal at home
+  - how to plan a family reunion
+  - how to drown out noise
+  - how to fit a bike helmet
+  - how to check tire tread
+  - how to make sparkling water
+  - what is a food coma
+  - how to treat dandruff
+  - how much vitamin d should i take
+  - animal shelter volunteering
+  - best first aid course
+  - set an alarm for 6 tomorrow
+  - what's a good recipe for chicken thighs
+  - who won the world series in 2016
+  - how do I reset my router
+  - what's the capital of australia
+  - how much should I tip a barber
+  - translate good morning into french
+  - my boss keeps scheduling meetings at lunch and I want to write a polite email about it
+  - best way to learn guitar
+  - what is my checking account balance
+  - how many ounces in a cup
+  - so I was thinking of repainting the kitchen this weekend and my wife likes blue but I like green what goes with oak cabinets
+  - book a table for two
+  - how do I get my toddler to eat vegetables
+  - how to remove red wine from carpet
+  - what time does walmart close
+  - my son needs help with fractions homework
+  - cuál es la mejor película del año
+  - who sang heart attack
+  - how to improve my backstroke
+  - miami hurricanes score
+  - my phone battery drains fast
+  - how to fire an employee
+  - how do I lower my cholesterol
+  - what are side effects of lisinopril
+  - best shock absorbers for a jeep
+  - how many people died in the 1906 earthquake
+  - how to get rid of acne
+  - how often to water tomatoes
+  - how do I change my oil
+  - cheapest car insurance for teens
+  - what do corn snakes eat
+  - how to cut my own hair
+  - is it normal for my period to be late
+  - how to train a puppy to sit
+  - baby names that start with m
+  - so I was at my sister's last night and she made this amazing soup with beans and kale and I forgot to ask for the recipe how do I make it
+  - um my son's got a school project on the romans due tomorrow and we haven't started and I don't know what to do
+  - okay so my phone fell behind the couch and now the screen has a line down it and I don't know if it's under warranty
+  - my wife and I are trying to pick a place for our anniversary and she likes the beach but I like the mountains
+  - hi yeah I ordered some shoes two weeks ago and they still haven't come and nobody answers the phone
+  - so the washing machine is making this banging noise on the spin and my husband says it's fine but I'm not sure
+  - I've been at this job for six years and they just promoted the new guy and I'm wondering if I should ask for a raise
+  - we're having twelve people for dinner on saturday and I only have eight chairs what should I do
+  - my daughter's turning five and she wants a mermaid party and I need some ideas for games
+  - I was walking the dog this morning and saw a really pretty bird with a red head what kind is it
+  - my mom keeps calling me during work and I love her but I need her to stop how do I tell her
+  - so I planted some roses by the fence last spring and they haven't flowered at all
+  - the kids left their bikes out in the rain and now the chains are rusty how do I clean them
+  - my friend lent me a book and I spilled coffee on it should I buy her a new one
+  - I'm driving to chicago next week and want to know a good place to stop for lunch on the way
+  - our landlord wants to raise the rent by fifty dollars and repaint the hallway is that normal
+  - my grandpa gave me his old watch and it stopped ticking where can I get it fixed
+  - so my boyfriend wants to get a motorcycle and I think it's a waste of money
+  - I can't remember where I parked and I've been walking round this mall for ages
+  - we moved the bed to the other wall and now the door won't open all the way
+  - my baby just learned to roll over and I want to send the video to my parents but it's too big
+  - I started running in january and I'd like to do a half marathon by fall what's a good plan
+  - my husband snores and hogs the blanket and I'm thinking about getting a bigger bed
+  - the neighbor's tree drops leaves all over our yard every year and I'm tired of raking
+  - um I need to get from the hotel to the station by seven is there a bus or should I walk
+  - my teenager wants to stay out till midnight and all his friends are allowed what should I do
+  - I put a red sock in with the whites and now everything's pink
+  - so I've got chicken and rice and half an onion in the fridge what can I make tonight
+  - my dad is retiring next month and we want to throw him a surprise party at the lake
+  - I keep getting calls from a number in florida and they never leave a message
+  - we're going camping in august and I'm wondering what board games are good for the tent
+  - my sister's getting married and I have to give a speech and I hate talking in front of people
+  - I dropped my ring down the sink while I was washing my hands can I get it back
+  - my son hit a home run today and I want to get the ball framed
+  - so the light in the hallway keeps flickering and I've changed the bulb twice what wattage should it be
+  - I fell asleep during the movie can you tell me how it ends
+  - my coworker keeps eating my lunch out of the office fridge
+  - we've got a long weekend coming and the weather looks hot so where's a good place to swim
+  - my wife says I load the dishwasher wrong is there a right way
+  - I want to get my mother a plant for her kitchen window something hard to kill
+  - my toddler throws a fit every time we leave the playground what do I do
+  - she said she'd call me back and it's been three days should I text her
+  - I locked my keys in the house and my roommate's at work until six
+  - my brother owes me two hundred dollars and keeps dodging me
+  - the baby's outgrown all her clothes already where can I donate them
+  - I was cleaning out the garage and found a box of old records are they worth anything
+  - my car's making a squeaky noise when I turn left and it's due for inspection
+  - so I'm trying to eat less sugar and drink more water but I keep forgetting
+  - help I've got nothing to wear tonight
+  - oh my god I just sent that email to the wrong person
+  - my cake sank in the middle and the guests are coming in an hour
+  - I can't find my glasses anywhere
+  - he won't stop talking about football
+  - the kids are screaming and fighting over the tablet
+  - my hair is a disaster and the photos are today
+  - she's not answering my messages about the carpool
+  - the paint is peeling off the bathroom ceiling
+  - I missed the bus and I'm going to be late
+  - my shoes are too tight can I stretch them
+  - my friend is moving away and I want to make her a scrapbook
+  - there's a squirrel eating all the bird seed
+  - we ran out of coffee and the store is closed
+  - somebody took my parking spot again
+  - the ice maker stopped working
+  - I was thinking about taking up fishing now that I'm retired what rod should I get
+  - my granddaughter is coming to stay for the summer and I don't know what nine year olds like these days
+  - so we got a new puppy and he chews everything and cries at night in the crate
+  - I need to write a note to the teacher because my son will be out on friday for a trip
+  - I've got a big meeting in the morning and I need to iron a shirt but I've never done it
+  - my uncle has a boat he never uses and he says I can have it do I need a license
+  - I've had this mole on my shoulder for years and my wife thinks I should get it looked at
+  - my doctor put me on a new thyroid pill last month and I'm wondering if I should take it in the morning or at night
+  - I've been really tired lately and my nails are brittle could it be low iron
+  - my son's teacher thinks he might need speech therapy how do I get him tested
+  - my lower back's been stiff for months from sitting at the desk what stretches are good
+  - I'm twelve weeks pregnant and want to know when I can find out the sex
+  - my mom is getting forgetful and we're thinking about assisted living
+  - my daughter has lice again and I've tried the shampoo twice
+  - I get heartburn after spicy food what should I avoid eating
+  - my baby is teething and drools a lot when do molars come in
+  - my husband's hearing is getting worse and he won't wear the aids
+  - I want to get my wisdom teeth out how much does it cost
+  - we watched a documentary about pompeii and my son wants to know why volcanoes have craters
+  - my daughter's doing a report on hurricanes and needs to know how they get their names
+  - we're thinking of putting in a gas fireplace and I want to know what it costs to run
+  - I want to get a pet snake for my son which kind is easiest
+  - this traffic is killing me
+  - my feet are dry and cracked what cream is good
+  - that movie gave me a heart attack
+  - I'm dying to see the new show
+  - our team choked in the last quarter
+  - my inbox is flooded
+  - I'm burned out at work
+  - side effects of gabapentin
+  - can I take zoloft at night
+  - what is atorvastatin used for
+  - does birth control cause headaches
+  - what does a high white cell count mean
+  - why do my ears ring
+  - how do you get rid of dark circles under eyes
+  - what is the function of the spleen
+  - how many bones are in the hand
+  - why is blood red
+  - what muscles do squats work
+  - how does the heart pump blood
+  - what is the ph of rain water
+  - how do batteries store energy
+  - why does ice float
+  - how do you wire a three way switch
+  - how to replace a toilet flapper
+  - why is my water heater noisy
+  - how to sharpen a kitchen knife
+  - how to season a cast iron pan
+  - how long do you boil an egg
+  - what temperature to cook pork
+  - how to make a paper boat
+  - how to do smoky eye makeup
+  - we were at the lake all weekend and my son left his sandals there and I'm wondering if the park has a lost and found
+  - so I was making dinner and my wife came in and said she wants to redo the kitchen and I've no idea what cabinets cost
+  - my dad was up on the ladder doing the christmas lights and he says we need about fifty more feet where do I get them
+  - I was driving to work and the radio played this song about a river and now it's stuck in my head
+  - the baby finally went down for a nap and I've got an hour what's a quick thing to make for lunch
+  - my husband went to the hardware store and came back with the wrong screws and now the shelf is crooked
+  - we're at the beach and the kids want to build a really big sandcastle how do you get it to stay up
+  - my grandma's coming over and she likes her tea very strong how long do I leave the bag in
+  - I was at the gym and some guy told me I was holding the bar wrong what's the right grip
+  - we just got back from camping and everything smells like smoke how do I wash a sleeping bag
+  - my daughter's at soccer practice till five and my son has piano at five thirty and I can't be in two places
+  - it's been raining all day and the kids are bouncing off the walls what can we do inside
+  - so my neighbor put up a new fence and I think it's a foot over on our side
+  - I was mowing the lawn and noticed a lot of clover coming up is that bad for the grass
+  - my mom fell in love with this old farmhouse and wants me to go look at it with her
+  - I left my jacket on the train this morning and it had my gloves in it who do I call
+  - my roommate keeps turning the thermostat up and I keep turning it down and we need a system
+  - our flight's at six and we have two kids and a stroller how early should we get there
+  - I took my son fishing for the first time and he caught a little perch how do we cook it
+  - we were watching the game and the screen froze right at the end who won
+  - um I've got a leak of information at work somebody keeps telling the clients our prices
+  - my sister just had a baby and I want to bring over some food that freezes well
+  - I was cleaning the bathroom and the grout's gone kind of yellow what makes it white again
+  - so we're at the restaurant and the bill came and there's five of us how do we split it
+  - my friend and I want to hike part of the appalachian trail next year when's the prettiest time
+  - I've been knitting a scarf for my husband and I dropped a stitch about ten rows back
+  - my kid's teacher says he's reading below grade level and I don't know which books to get
+  - the car's due for new plates and I can't find the letter they sent can I do it online
+  - it snowed last night and my daughter wants to make a snowman but it won't stick together
+  - my wife's birthday is on tuesday and I've left it really late again
+  - I was out in the garage looking for the drill and now I can't remember what I wanted it for
+  - so the pool's gone a bit cloudy and we've got people coming sunday what do I add
+  - my boyfriend's mother doesn't like me and we're going there for a week
+  - we sat in traffic for two hours and missed the start of the show can we get our money back
+  - my son wants to quit the swim team and I don't know if I should let him
+  - I bought a grill on sale and it came in about a hundred pieces and the instructions are in german
+  - my uncle's telling everyone he once ran a four minute mile is that even possible
+  - I was walking home and saw they're building something on the corner any idea what
+  - my little girl wants her ears pierced and her dad says she's too young
+  - I put the baby's car seat in but I want to know when she can face forward
+  - I keep waking up at four in the morning and then I just lie there thinking about work
+  - the lady next door gave us a bag of zucchini and I don't know what to do with it all
+  - my grandson showed me how to do video calls but now I can't get the picture to come on
+  - we've got ants in the sugar bowl again and my wife's going crazy
+  - he's been in the shower for forty minutes and I need to get ready
+  - she just got engaged and I'm so happy for her
+  - my dad keeps falling asleep in front of the tv with the remote in his hand
+  - the door keeps swinging shut by itself
+  - there's a weird noise coming from the dryer
+  - it's so nice out today
+  - my son won't wear his coat
+  - the toast is burnt
+  - I've got nothing in the fridge and I'm starving
+  - my arm is tired from painting the ceiling
+  - he hit the ball over the fence
+  - the line at the bank is out the door
+  - I can't get the lid off this jar
+  - my phone is at two percent and I'm waiting for an uber
+  - we're out of diapers which brand is cheapest
+  - she turned red when he asked her out
+  - the soup is too hot and too salty
+  - my legs are pale I need a fake tan
+  - he dropped out of college
+  - my daughter made the honor roll
+  - the baby is so cute when she sleeps
+  - my mother had a knee replacement in the spring and she wants to know when she can golf again
+  - I've had a bit of a cough since the conference and I wonder if honey and lemon actually does anything
+  - my son's pediatrician says he's in the tenth percentile for height should I be worried
+  - I started taking fish oil because my sister swears by it and now I keep burping
+  - my husband's blood work came back and his a1c is a little high what foods should we cut
+  - I've got a colonoscopy on thursday and I'm not sure what I can eat the day before
+  - my daughter's braces are coming off next month and she wants to know about retainers
+  - we're buying a house and the inspector said the water heater is twelve years old should we ask for a new one
+  - I'm writing a novel where the detective gets lost at sea and I need a good title
+  - my son loves fire trucks and I want to take him to see the station
+  - I'm looking at solar panels because our power bill's doubled since last year
+  - we went to hawaii and saw the lava fields and I want to print the photos big
+  - what is the job of red blood cells
+  - how many teeth do adults have
+  - where is the liver located
+  - what is the normal heart rate for a runner
+  - why do we get goosebumps
+  - what causes thunder and rainbows
+  - how is snow formed
+  - what type of rock is lava
+  - how fast do tectonic plates move
+  - what is the chemical formula of bleach
+  - how many legs does a tick have
+  - what do jellyfish eat
+  - how does an electric motor work
+  - how many amps does a fridge draw
+  - what psi should bike tires be
+  - how to rotate tires
+  - how to winterize a lawn mower
+  - how do you milk a goat
+  - how much does a horse weigh
+  - can i take omeprazole with food
+  - is tramadol a controlled substance
+  - how long does it take for lexapro to work
+  - what is rosuvastatin
+  - does prednisone raise blood pressure
+  - what's the difference between a cold and allergies shots
+  - why does my eye twitch
+  - how to make nails grow faster
+  - how to get rid of bad breath
+  - why does my stomach growl
+  - how to sleep better
+  - what is a good stretch for hips
+  - how do i unclog my ears
+  - how to descale a kettle
+  - how to get smoke smell out of clothes
+  - how to get candle wax off a table
+  - how to remove blood stains from sheets
+  - how to dispose of old batteries
+  - how to hang a ceiling fan
+  - what wood is best for smoking ribs
+  - how to whistle with fingers
+  - how to teach a kid to swim
+  - how to read a tape measure
+  - how do I get a marriage license
+  - play some jazz
+  - what should I get my mom for her birthday
+  - convert 50 dollars to euros
+  - how do I make sourdough starter
+  - who is the president of brazil
+  - my laptop won't connect to the printer
+  - remind me to call the dentist
+  - what's the plot of hamlet
+  - how to tie a tie
+  - um so we're going to orlando in march with the kids and I was wondering which park is best for a five year old
+  - how do I file my taxes
+  - what's the weather tomorrow
+  - how long to bake a potato
+  - my neighbor's music is too loud and I've asked him twice already what can I do
+  - how many players on a rugby team
+  - my girlfriend isn't texting me back
+  - dónde puedo comprar zapatos baratos
+  - tampa bay lightning tickets
+  - calories burned running a mile
+  - poison ivy batman actress
+  - what is the treatment for psoriasis
+  - can I drink alcohol on amoxicillin
+  - my sourdough has a hard crust
+  - how do I stop snoring
+  - how to adopt a cat from a shelter
+  - I'm drowning in credit card debt
+  - how to get baby to sleep through the night
+  - what causes diabetes
+  - best teeth whitening strips
+  - how to snake a drain
+  - my computer crashed
+  - which tires are best for a honda civic
+  - how to lose belly fat
+  - who invented the band aid
+  - what's 15 percent of 80
+  - recommend a podcast
+  - how do I cancel netflix
+  - who wrote pride and prejudice
+  - directions to the nearest starbucks
+  - how to fold a fitted sheet
+  - what year did the titanic sink
+  - write a poem about autumn
+  - is a tomato a fruit
+  - my daughter wants a hamster but I think we should get a fish what do you think
+  - so my car lease is up in june and I can't decide whether to buy it out or get something bigger now that we have the baby
+  - how do I get more followers
+  - how do I freeze my credit card
+  - what language do they speak in iran
+  - how to grow basil indoors
+  - rules of chess castling
+  - my husband forgot our anniversary again
+  - qué hora es en madrid
+  - colorado avalanche roster
+  - how to treat a yeast infection
+  - what is a normal blood pressure
+  - two stroke vs four stroke engine
+  - how does a nuclear reactor make electricity
+  - how do I get a nose piercing
+  - fire tv remote not working
+  - do I need a flu shot every year
+  - best sunscreen for oily skin
+  - how to beat the ender dragon in survival
+  - what's the dose of melatonin
+  - electric bill is too high
+  - what does a dream about floods mean
+  - how to potty train
+  - my knees creak when I climb stairs is it arthritis
+  - is coffee bad when pregnant
+  - how to smoke a brisket
+  - how do I renew my library card
+  - how to clean a fish tank
+  - What is the melting point of salt?
+  - Can you freeze mashed potatoes?
+  - Why is my check engine light on?
+  - How do you fix a leaking tap?
+  - Is it bad to crack your knuckles?
+  - What does the pancreas do?
+  - How do you get rid of a stye?
+  - Can you get pregnant on your period?
+  - Does chocolate cause pimples?
+  - How long does a cold last?
+  - What is the fastest snake?
+  - How do fish breathe under water?
+  - What is a volcano made of?
+  - Where do most tornadoes happen?
+  - How does a fire truck pump work?
+  - What is the boiling point of milk?
+  - How much water does a shower use?
+  - Can I put a 20 amp outlet on a 15 amp circuit?
+  - How do I remove a stripped screw?
+  - Why does my bread not rise?
+  - How do you cut tile?
+  - How do you break in new boots?
+  - How do you treat a wooden fence?
+  - What causes high blood pressure?
+  - Is buspirone addictive?
+  - Can I take mucinex with sudafed?
+  - How long after surgery can I drive?
+  - What is a normal temperature for a fridge repair?
+  - How do you burn fat fast?
+  - How do you make a heart in text?
+  - Why do leaves fall?
+  - How do you catch a fish without bait?
+  - What is the best oil for a chainsaw carving finish?
+  - How do you store potatoes?
+  - Why does my furnace short cycle?
+  - How do I get my ears to pop?
+  - What is a blood moon?
+  - Is tap water better than bottled for plants?
+  - How do you tell if a watermelon is ripe?
+  - How do you get paint off skin?
+  - How do you burn incense?
+  - How do you break a habit?
+  - How to stop biting nails?
+  - How do you stop sweating so much?
+  - Why are my hands always cold?
+  - Why do I sneeze in the sun?
+  - Is it bad to sleep with wet hair?
+  - How do you get a six pack?
+  - What does a kidney do?
+  - How much blood can you donate?
+  - What is my blood type?
+  - How do you lower resting heart rate?
+  - Is milk good for your bones?
+  - Does sugar make kids hyper?
+  - When can babies have honey?
+  - When do babies start crawling?
+  - How do you burp a newborn?
+  - How to swaddle?
+  - How long do braces take?
+  - How often should you floss?
+  - How do you put in contacts?
+  - Can you wear glasses in the rain?
+  - What is lasik?
+  - Is plantar fasciitis permanent?
+  - How do you treat ringworm?
+  - How is diabetes inherited?
+  - Can you take trazodone every night?
+  - What is the generic for lipitor?
+  - Does losartan cause cough?
+  - What is a z pack?
+  - Is keflex a penicillin?
+  - How long does adderall last?
+  - Are probiotics worth it?
+  - How do you check tire tread?
+  - How often to change spark plugs?
+  - Why does my car shake at high speed?
+  - How long does a car battery warranty last?
+  - What gas does my car take?
+  - How to parallel park?
+  - How do I wash my car without streaks?
+  - How to install a light switch cover?
+  - What gauge wire for a shed?
+  - Why is my water pressure low?
+  - How to caulk a bathtub?
+  - How do you patch drywall?
+  - How to insulate an attic?
+  - How to clean gutters?
+  - What is the best roof color?
+  - How do you level a washing machine?
+  - How to clean an oven?
+  - How long does cooked rice keep?
+  - How do you defrost shrimp quickly?
+  - Can you reuse frying oil?
+  - How do you boil corn?
+  - How hot should a grill be for burgers?
+  - How do you make sweet tea?
+  - How to store fresh herbs?
+  - Are mushrooms a vegetable?
+  - How to grow berries?
+  - When to prune apple trees?
+  - How do you kill weeds naturally?
+  - Why do dogs eat grass?
+  - How often to feed a kitten?
+  - How long do horses sleep?
+  - How do spiders make webs?
+  - Do bats have eyes?
+  - Why is the ocean salty?
+  - What causes wind?
+  - How are clouds classified?
+  - How cold is space?
+  - What is static electricity?
+  - What is half life in science?
+  - How do microwaves work?
+  - What is the longest river?
+  - How high is mount everest?
+  - where was twister filmed
+  - when is hurricane season over in cancun for weddings
+  - what episode does derek die
+  - where does the blood go after the lungs
+  - what is the main gas in the air
+  - what part of the brain controls breathing
+  - when was the first fire department made
+  - how many chambers in a frog heart
+  - how do i check my insurance benefits
+  - i lost my debit card
+  - what is my gas mileage
+  - how do i get a new social media handle
+  - is it going to rain
+  - how hot is it outside
+  - do i need a passport for canada
+  - what should i pack for paris
+  - how do i plan a family reunion
+  - how to fold a tent
+  - best sleeping pad for side sleepers
+  - how do you tie a fishing knot
+  - how to hold breath longer
+  - how to dive off a board
+  - how to throw a punch
+  - how to ice skate backwards
+  - how to head a soccer ball
+  - how to fall asleep fast
+  - how to wake up early
+  - how to stop procrastinating
+  - how do I kill a frozen process
+  - how to recover deleted photos
+  - how do I shock my pool
+  - how to get a flat stomach
+  - how do I make pancakes
+  - what's the tallest building in the world
+  - add milk to my shopping list
+  - how to write a cover letter
+  - when does daylight saving start
+  - who plays iron man
+  - my wifi is slow
+  - what's a good name for a bakery
+  - how do I get to the airport
+  - okay so my sister is coming on friday and she's vegan now and I have no idea what to cook for her and the kids
+  - explain photosynthesis
+  - how to do a push up
+  - what is bitcoin worth
+  - thanks that's all
+  - my son won't do his homework and just plays video games all day
+  - how do I hem pants
+  - what's the square root of 144
+  - I was at the store earlier and they charged me twice for the eggs and I only noticed when I got home can I get a refund
+  - how many time zones in russia
+  - how to cure a hangover
+  - what is chemotherapy
+  - my plant's leaves are turning yellow
+  - how to install a water softener
+  - sticker shock at the dealership
+  - how long does a passport photo stay valid
+  - how much protein do I need
+  - my dog keeps scratching his ears
+  - what is the deepest lake
+  - can antidepressants cause weight gain
+  - how to fix a broken zipper
+  - how to heat up leftover pizza
+  - do I need glasses
+  - gas prices near me
+  - my ex broke my heart
+  - family plan for cell phones
