@@ -1,4 +1,5 @@
 import type { AgeGroup } from './guide';
+import type { GuideLink } from './retrieval';
 
 export const MAX_QUESTION_LENGTH = 500;
 
@@ -28,7 +29,7 @@ export interface AnswerDetails {
   /** The question together with the context that it followed up. */
   resolvedQuestion: string;
   otherAgeGroups: AgeGroup[];
-  runnerUpGuides: { id: string; title: string }[];
+  runnerUpGuides: GuideLink[];
   summary: SummarySentence[];
 }
 
@@ -36,7 +37,11 @@ export type ReplyDetails =
   | AnswerDetails
   | { kind: 'noPacks' }
   | { kind: 'searchFailed' }
-  | { kind: 'noGuidance'; relatedPackIds: string[] };
+  | {
+      kind: 'noGuidance';
+      relatedPackIds: string[];
+      suggestedGuides?: GuideLink[];
+    };
 
 export interface ChatMessage {
   id: string;

@@ -24,10 +24,17 @@ export interface FoundGuidance {
   resolvedQuestion: string;
 }
 
-export type RetrievalResult =
-  | { kind: 'noPacks' }
-  | { kind: 'noGuidance'; relatedPackIds: string[] }
-  | FoundGuidance;
+export type GuideLink = Pick<Guide, 'id' | 'title'>;
+
+export interface NoGuidance {
+  kind: 'noGuidance';
+  /** Packs that are not installed and would answer. */
+  relatedPackIds: string[];
+  /** Installed guides that came close, best first. */
+  suggestedGuides: GuideLink[];
+}
+
+export type RetrievalResult = { kind: 'noPacks' } | NoGuidance | FoundGuidance;
 
 export interface GuideSearchResult {
   guideId: string;

@@ -15,6 +15,7 @@ import { BodyBlocks } from '../guides/SectionBody';
 import { ChipGroup } from './ChipGroup';
 import { CitationChip } from './CitationChip';
 import { getSpokenText } from './getSpokenText';
+import { GuideChips } from './GuideChips';
 import { MedicalLine } from './MedicalLine';
 import { ModelSummary } from './ModelSummary';
 
@@ -47,7 +48,6 @@ interface AnswerProps {
 }
 
 export function Answer({ reply, citation, details }: AnswerProps) {
-  const navigation = useAppNavigation();
   const { assistant } = useServices();
   return (
     <>
@@ -86,16 +86,10 @@ export function Answer({ reply, citation, details }: AnswerProps) {
       {details.summary.length > 0 && (
         <ModelSummary reply={reply} summary={details.summary} />
       )}
-      <ChipGroup title={t('assistant.runnerUps')}>
-        {details.runnerUpGuides.map(({ id, title }) => (
-          <Chip
-            key={id}
-            text={title}
-            label={t('assistant.openGuide', { guide: title })}
-            onPress={() => navigation.navigate('GuideDetail', { guideId: id })}
-          />
-        ))}
-      </ChipGroup>
+      <GuideChips
+        title={t('assistant.runnerUps')}
+        guides={details.runnerUpGuides}
+      />
     </>
   );
 }

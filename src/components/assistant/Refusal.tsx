@@ -11,19 +11,24 @@ import { Button } from '../common/Button';
 import { Chip } from '../common/Chip';
 import { EmergencyCallButton } from '../common/EmergencyCallButton';
 import { ChipGroup } from './ChipGroup';
+import { GuideChips } from './GuideChips';
 
 export function Refusal({ reply: { text, details } }: { reply: ChatMessage }) {
   const navigation = useAppNavigation();
   const openTab = useOpenTab();
   const packs = usePackStore(state => state.packs);
-  const relatedPackIds =
-    details?.kind === 'noGuidance' ? details.relatedPackIds : [];
+  const { relatedPackIds = [], suggestedGuides = [] } =
+    details?.kind === 'noGuidance' ? details : {};
   const relatedPacks = relatedPackIds.flatMap(packId =>
     packs.filter(pack => pack.id === packId),
   );
   return (
     <>
       <AppText variant="section">{text}</AppText>
+      <GuideChips
+        title={t('assistant.suggestedGuides')}
+        guides={suggestedGuides}
+      />
       <ChipGroup title={t('assistant.relatedPacks')}>
         {relatedPacks.map(pack => (
           <Chip

@@ -10,6 +10,7 @@ export const assistant = {
   noPacks: 'Install a knowledge pack first',
   noGuidance: 'No guidance found in installed packs',
   searchFailed: 'The guides could not be searched',
+  suggestedGuides: 'Is it one of these?',
   relatedPacks: 'These packs may help:',
   medicalLine: 'Call emergency services if you can.',
   citation: '{{guide}} · {{section}}',
