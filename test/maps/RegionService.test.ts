@@ -1,4 +1,5 @@
 import { MAX_REGION_COUNT } from '../../src/models/mapRegion';
+import { MAX_NETWORK_RETRY_COUNT } from '../../src/services/maps/downloadBatch';
 import { WORKER_COUNT } from '../../src/services/maps/runConcurrently';
 import { waitUntil } from '../support/waitUntil';
 import {
@@ -184,6 +185,23 @@ describe('failures', () => {
     for (const backoffMs of [2000, 4000, 8000]) {
       await waitUntil(() => getRegionState(app).pauseReason === 'serverBusy');
       await app.clock.advanceTime(backoffMs);
+    }
+
+    expect((await waitForRegion(app, 'failed')).failure).toBe('serverError');
+  });
+
+  test('an unreachable server fails after the retries', async () => {
+    const { app } = await startMapApp({
+      handleTile: (_request, response) => response.destroy(),
+    });
+    await app.services.regions.addRegion('Park', PARK_BBOX);
+    for (
+      let retryIndex = 0;
+      retryIndex < MAX_NETWORK_RETRY_COUNT;
+      retryIndex += 1
+    ) {
+      await waitUntil(() => getRegionState(app).pauseReason === 'offline');
+      await app.clock.advanceTime(Math.min(2000 * 2 ** retryIndex, 60_000));
     }
 
     expect((await waitForRegion(app, 'failed')).failure).toBe('serverError');

@@ -13,6 +13,8 @@ const FIRST_RETRY_DELAY_MS = 2000;
 const MAX_BACKOFF_MS = 60_000;
 const MAX_RETRY_AFTER_MS = 3_600_000;
 const MAX_SERVER_ERROR_RETRY_COUNT = 3;
+// About 11 minutes of backoff, so that a weak signal does not fail the region.
+export const MAX_NETWORK_RETRY_COUNT = 15;
 const TRANSIENT_NETWORK_FAILURES = ['offline', 'unreachable', 'timeout'];
 
 export type DownloadDependencies = Dependencies<
@@ -58,7 +60,8 @@ function planRetry(
   );
   if (
     error instanceof NetworkError &&
-    TRANSIENT_NETWORK_FAILURES.includes(error.failure)
+    TRANSIENT_NETWORK_FAILURES.includes(error.failure) &&
+    retryCount < MAX_NETWORK_RETRY_COUNT
   ) {
     return { reason: 'offline', delayMs: backoffMs };
   }
