@@ -28,7 +28,7 @@ function createRing([west, south, east, north]: BoundingBox): [
   ];
 }
 
-export function formatCapPolygon(box: BoundingBox): string {
+function formatCapPolygon(box: BoundingBox): string {
   return createRing(box)
     .map(([lon, lat]) => `${lat},${lon}`)
     .join(' ');

@@ -17,7 +17,7 @@ import { Scope } from './Scope';
 import { createServices, type Services } from './services';
 
 /** The longest that the launch screen waits for storage before SOS is shown without it. */
-export const LAUNCH_TIMEOUT_MS = 1000;
+const LAUNCH_TIMEOUT_MS = 1000;
 
 export interface ApplicationState {
   /** Increases on every wipe, which replaces all services. */

@@ -18,7 +18,7 @@ import { classifyDownloadFailure } from './DownloadError';
 import type { PartFile } from './partFile';
 import { transferFile } from './transferFile';
 
-export const LOW_SPACE_BYTES = 500_000_000;
+const LOW_SPACE_BYTES = 500_000_000;
 /** Low battery mode suspends larger files. No pack is this large. */
 const LARGE_FILE_BYTES = 5_000_000;
 
