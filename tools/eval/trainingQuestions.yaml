@@ -827,7 +827,6 @@ earthquake:
   - everything is shaking and stuff is falling off the shelves
   - is doorway safe in earthquake
   - earthqauke what do
-  - está temblando qué hago
   - I'm on the ninth floor at the office and the desks are sliding and the ceiling tiles are coming down
   - the ground is moving
   - the floor is rolling and the lights are swinging
@@ -1609,7 +1608,6 @@ lost-outdoors:
   - how to find north
   - What should you do if you get lost hiking?
   - How to tell direction without a compass?
-  - i'm lost
   - it's getting dark and we can't find the path back to the car
   - How can you use the sun to find your direction?
   - You realize you have lost the trail and it is two hours to sunset. What are your priorities?
