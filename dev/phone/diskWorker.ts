@@ -8,12 +8,20 @@ const DATABASE_PATH = '/holdfast.db';
 const poolName = `${self.name}-database`;
 const poolDirectory = `.${poolName}`;
 
+/** Holds a lock until this worker terminates, so only one worker uses the pool. */
+async function acquirePool(): Promise<void> {
+  await new Promise<void>(resolve =>
+    navigator.locks.request(poolName, () => {
+      resolve();
+      return new Promise(() => {});
+    }),
+  );
+  // The pool deletes its directory when it cannot open every file.
+  await waitUntilFilesReleased(poolDirectory);
+}
+
 async function openPool() {
-  const [sqlite] = await Promise.all([
-    initializeSqlite(),
-    // The pool deletes its directory when it cannot open every file.
-    waitUntilFilesReleased(poolDirectory),
-  ]);
+  const [sqlite] = await Promise.all([initializeSqlite(), acquirePool()]);
   return {
     sqlite,
     pool: await sqlite.installOpfsSAHPoolVfs({
