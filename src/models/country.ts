@@ -1,5 +1,10 @@
 import { borders, feature, iso1A2Code } from '@rapideditor/country-coder';
+import countryNames from 'countries-list/minimal/countries.en.min.json';
 import type { Coordinates } from './location';
+
+// Home names the country at launch, and country-coder loads every border on first use.
+const COUNTRY_NAMES = new Map(Object.entries(countryNames));
+const GROUPING_CODES = ['EU', 'FX', 'UN'];
 
 /** Returns null on the high seas. */
 export function findCountryCode({ lat, lon }: Coordinates): string | null {
@@ -7,11 +12,17 @@ export function findCountryCode({ lat, lon }: Coordinates): string | null {
 }
 
 export function getCountryName(countryCode: string): string {
-  return feature(countryCode)?.properties.nameEn ?? countryCode;
+  return (
+    COUNTRY_NAMES.get(countryCode) ??
+    feature(countryCode)?.properties.nameEn ??
+    countryCode
+  );
 }
 
 export function listCountryCodes(): string[] {
-  return borders.features.flatMap(region => region.properties.iso1A2 ?? []);
+  return borders.features
+    .flatMap(region => region.properties.iso1A2 ?? [])
+    .filter(code => !GROUPING_CODES.includes(code));
 }
 
 /** The ISO codes and common abbreviations, such as GB, GBR and UK. */

@@ -110,8 +110,9 @@ export const about = {
         '© OpenStreetMap contributors. Open Database Licence (ODbL), openstreetmap.org/copyright.',
     },
     countryShapes: {
-      title: 'Country shapes',
-      description: 'country-coder, from the Rapid editor project. ISC licence.',
+      title: 'Country shapes and names',
+      description:
+        'country-coder, from the Rapid editor project. ISC licence. countries-list, MIT licence.',
     },
     countyShapes: {
       title: 'US county shapes',
