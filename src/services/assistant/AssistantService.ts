@@ -27,6 +27,8 @@ import { generateSummary } from './generateSummary';
 // Both counts are even, so a question and its reply are always loaded together.
 const INITIAL_MESSAGE_COUNT = 2;
 const PAGE_MESSAGE_COUNT = 20;
+// A quick search shows no status, which would only flicker and delay the reply's layout.
+const SEARCH_STATUS_DELAY_MS = 300;
 export const FOLLOW_UP_TIMEOUT_MS = 30 * 60_000;
 
 export interface AssistantState {
@@ -140,11 +142,15 @@ export class AssistantService {
     const { scope, storage, languageModels } = this.dependencies;
     return this.chatMutex.runExclusive(async () => {
       this.stopGeneration();
-      this.store.setState({ isSearching: true });
+      const cancelStatusTimer = scope.setTimer(
+        () => this.store.setState({ isSearching: true }),
+        SEARCH_STATUS_DELAY_MS,
+      );
       const result = await retrieveGuidance().catch(error => {
         scope.reportError(error);
         return { kind: 'searchFailed' } as const;
       });
+      cancelStatusTimer();
       const question = this.createMessage('user', {
         text,
         citations: [],

@@ -13,7 +13,7 @@ import {
 } from '../../models/pack';
 import {
   deletePack,
-  readGuide,
+  readGuides,
   readInstalledPacks,
   type InstalledPack,
 } from '../../storage/queries/packs';
@@ -166,8 +166,12 @@ export class PackService {
     await this.loadInstalledPacks();
   }
 
-  getGuide(guideId: string): Promise<Guide | null> {
-    return readGuide(this.dependencies.storage.database.orm, guideId);
+  async getGuide(guideId: string): Promise<Guide | null> {
+    return (await this.getGuides([guideId])).get(guideId) ?? null;
+  }
+
+  getGuides(guideIds: string[]): Promise<Map<string, Guide>> {
+    return readGuides(this.dependencies.storage.database.orm, guideIds);
   }
 
   private async loadStoredState(): Promise<void> {

@@ -9,7 +9,7 @@ import type {
 import { ChunkEmbedder, type RetrievalDependencies } from './ChunkEmbedder';
 import { getLexicon } from './lexicon';
 import { getContentKey, loadIndex } from './loadIndex';
-import { readChunk } from './readChunk';
+import { findChunk } from './readChunk';
 import { resolveQuestion } from './resolveQuestion';
 import { searchGuides } from './searchGuides';
 import type { SearchIndex } from './SearchIndex';
@@ -49,22 +49,22 @@ export class RetrievalService {
     if (selection.kind === 'noGuidance') {
       return selection;
     }
-    const [chunks, runnerUpGuides] = await Promise.all([
-      Promise.all(
-        selection.chunks.map(({ guide, section }) =>
-          readChunk(packs, guide.id, section.id),
-        ),
-      ),
-      Promise.all(selection.runnerUpGuideIds.map(id => packs.getGuide(id))),
+    const guides = await packs.getGuides([
+      ...selection.chunks.map(({ guide }) => guide.id),
+      ...selection.runnerUpGuideIds,
     ]);
-    const [bestChunk, ...otherChunks] = chunks;
+    const [bestChunk, ...otherChunks] = selection.chunks.map(
+      ({ guide, section }) => findChunk(guides.get(guide.id), section.id),
+    );
     if (!bestChunk) {
       return { kind: 'noGuidance', relatedPackIds: [], suggestedGuides: [] };
     }
     return {
       kind: 'found',
       chunks: [bestChunk, ...compact(otherChunks)],
-      runnerUpGuides: compact(runnerUpGuides),
+      runnerUpGuides: compact(
+        selection.runnerUpGuideIds.map(id => guides.get(id)),
+      ),
       otherAgeGroups: selection.otherAgeGroups,
       resolvedQuestion: text,
     };

@@ -1,4 +1,4 @@
-import { eq } from 'drizzle-orm';
+import { eq, inArray } from 'drizzle-orm';
 import { chunk } from 'es-toolkit';
 import type { Guide } from '../../models/guide';
 import type { Database, Orm } from '../Database';
@@ -44,16 +44,16 @@ export function writePack(
   });
 }
 
-export async function readGuide(
+/** Omits the ids that are not installed. */
+export async function readGuides(
   orm: Orm,
-  guideId: string,
-): Promise<Guide | null> {
-  const row = await orm
+  guideIds: string[],
+): Promise<Map<string, Guide>> {
+  const rows = await orm
     .select()
     .from(guidesTable)
-    .where(eq(guidesTable.id, guideId))
-    .get();
-  return row?.guide ?? null;
+    .where(inArray(guidesTable.id, guideIds));
+  return new Map(rows.map(row => [row.id, row.guide]));
 }
 
 export async function readAllGuides(orm: Orm): Promise<Guide[]> {
