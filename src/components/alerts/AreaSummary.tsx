@@ -8,16 +8,16 @@ import {
   useAlertProviders,
   useWatchedArea,
 } from '../../stores/alertStore';
-import { useServices } from '../../stores/appStore';
 import { useLocationStore } from '../../stores/locationStore';
 import { SPACING } from '../../theme';
 import { AppText } from '../common/AppText';
 import { IconButton } from '../common/IconButton';
 import { formatCoverage, formatLastUpdated } from './alertPresentation';
+import { useRefreshAlerts } from './useRefreshAlerts';
 
 /** The area and country in force, the time of the last refresh, and the refresh button. */
 export function AreaSummary({ now }: { now: number }) {
-  const { alerts } = useServices();
+  const refreshAlerts = useRefreshAlerts();
   const area = useWatchedArea();
   const country = useLocationStore(state => state.country);
   const coverage = useAlertCoverage(now);
@@ -51,7 +51,7 @@ export function AreaSummary({ now }: { now: number }) {
         icon="refresh"
         label={t('alerts.refresh')}
         disabled={isPolling || coverage.status === 'offline'}
-        onPress={() => alerts.refreshAlerts()}
+        onPress={refreshAlerts}
       />
     </View>
   );

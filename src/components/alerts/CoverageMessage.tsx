@@ -2,13 +2,13 @@ import { t } from '../../i18n';
 import type { CoverageStatus } from '../../models/alertProvider';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useAlertCoverage } from '../../stores/alertStore';
-import { useServices } from '../../stores/appStore';
 import type { Tone } from '../../theme';
 import type { ButtonProps } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
 import type { IconName } from '../common/Icon';
 import { Notice } from '../common/Notice';
 import { formatCoverage } from './alertPresentation';
+import { useRefreshAlerts } from './useRefreshAlerts';
 
 const APPEARANCES: Record<CoverageStatus, { icon: IconName; tone: Tone }> = {
   current: { icon: 'check-circle', tone: 'safe' },
@@ -28,13 +28,13 @@ export function CoverageMessage({
   now: number;
   variant: 'emptyState' | 'notice';
 }) {
-  const { alerts } = useServices();
+  const refreshAlerts = useRefreshAlerts();
   const navigation = useAppNavigation();
   const coverage = useAlertCoverage(now);
   const { status } = coverage;
   const retryAction = {
     label: t('common.retry'),
-    onPress: () => alerts.refreshAlerts(),
+    onPress: refreshAlerts,
   };
   const actions: Partial<Record<CoverageStatus, ButtonProps>> = {
     failed: retryAction,

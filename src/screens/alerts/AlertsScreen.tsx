@@ -7,6 +7,7 @@ import { AreaSettings } from '../../components/alerts/AreaSettings';
 import { AreaSummary } from '../../components/alerts/AreaSummary';
 import { CoverageMessage } from '../../components/alerts/CoverageMessage';
 import { ProviderList } from '../../components/alerts/ProviderList';
+import { useRefreshAlerts } from '../../components/alerts/useRefreshAlerts';
 import { EmptyState } from '../../components/common/EmptyState';
 import { LoadingState } from '../../components/common/LoadingState';
 import { Notice } from '../../components/common/Notice';
@@ -16,11 +17,10 @@ import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { t } from '../../i18n';
 import { groupAlertsByFilter, type AlertFilter } from '../../models/alert';
 import { useAlertStore, useAreAlertsLoaded } from '../../stores/alertStore';
-import { useServices } from '../../stores/appStore';
 import { SPACING } from '../../theme';
 
 export function AlertsScreen() {
-  const services = useServices();
+  const refreshAlerts = useRefreshAlerts();
   const isLoaded = useAreAlertsLoaded();
   const now = useCurrentTime();
   const contentStyle = useScreenContentStyle();
@@ -34,9 +34,9 @@ export function AlertsScreen() {
   const alertsByFilter = groupAlertsByFilter(alerts, now);
   const isCoverageInEmptyState =
     filter === 'active' && alertsByFilter.active.length === 0;
-  const refreshAlerts = () => {
+  const handlePullToRefresh = () => {
     setIsRefreshing(true);
-    services.alerts.refreshAlerts().finally(() => setIsRefreshing(false));
+    refreshAlerts().finally(() => setIsRefreshing(false));
   };
   return (
     <FlatList
@@ -44,7 +44,7 @@ export function AlertsScreen() {
       renderItem={({ item }) => <AlertCard alert={item} now={now} />}
       windowSize={7}
       refreshing={isRefreshing}
-      onRefresh={refreshAlerts}
+      onRefresh={handlePullToRefresh}
       contentContainerStyle={contentStyle}
       ListHeaderComponentStyle={styles.section}
       ListHeaderComponent={
