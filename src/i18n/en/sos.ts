@@ -164,6 +164,8 @@ export const sos = {
     showOnMap: 'Show on map',
     caution:
       'Help only if it is safe for you. If you have signal, give the emergency services their position.',
+    cautionNoPosition:
+      'Help only if it is safe for you. If you have signal, tell the emergency services where you received this SOS.',
     dismiss: 'Dismiss',
     seeOthers_one: 'See {{count}} other call for help',
     seeOthers_other: 'See {{count}} other calls for help',

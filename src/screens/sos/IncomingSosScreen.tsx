@@ -17,6 +17,7 @@ import { useSilenceAlarm } from '../../components/sos/useSilenceAlarm';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { t } from '../../i18n';
 import { formatRelativeTime } from '../../i18n/format';
+import { getSosCoordinates } from '../../models/sos';
 import type { ScreenProps } from '../../navigation/types';
 import { useCoreServices } from '../../stores/appStore';
 import { useActiveIncomingSos, useIncomingSos } from '../../stores/sosStore';
@@ -85,7 +86,11 @@ export function IncomingSosScreen({
           <ShowOnMapButton sos={sos} />
           <EmergencyCallButton variant="dangerSecondary" />
           <AppText variant="secondary" color="mutedText" align="center">
-            {t('sos.incoming.caution')}
+            {t(
+              getSosCoordinates(sos)
+                ? 'sos.incoming.caution'
+                : 'sos.incoming.cautionNoPosition',
+            )}
           </AppText>
         </>
       )}
