@@ -164,6 +164,18 @@ button[aria-pressed='true'] {
   overflow-wrap: anywhere;
   overflow-y: auto;
 }
+/* Three phones, the minimum for a relay, must fit in a 1280 px window. */
+@media (760px < width < 1650px) {
+  .devices:has(> :nth-child(3)) {
+    gap: 6px;
+    padding: 0 6px;
+
+    .phone-screen {
+      width: clamp(300px, (100vw - 380px) / 3, 390px);
+      border-width: 4px;
+    }
+  }
+}
 @media (max-width: 760px) {
   .sidebar,
   figcaption {
