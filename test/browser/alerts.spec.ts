@@ -24,6 +24,21 @@ test('acceptance 6: in Canada only the Canadian and worldwide providers are acti
   );
 });
 
+test('a manual refresh uses the current position', async ({ page, phone }) => {
+  await phone.completeFirstRun();
+  await phone.openTab('Alerts');
+  await expect(
+    phone.getText('United States, from your location'),
+  ).toBeVisible();
+
+  await page.getByLabel('City').selectOption('Ottawa, Canada');
+  await phone.tapButton('Check for alerts now');
+
+  await expect(
+    phone.screen.getByRole('group', { name: /, Active,/ }),
+  ).toHaveText([/^Environment and Climate Change Canada/, /^GDACS/]);
+});
+
 test('a notification opens its alert, which leads to the hazard’s guide', async ({
   page,
   phone,
