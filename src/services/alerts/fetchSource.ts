@@ -7,7 +7,7 @@ import {
 import type { Dependencies } from '../app/services';
 import { FeedError } from './FeedError';
 import type { AlertBatch } from './formats/alertBatch';
-import { createTimeSlicer } from './formats/createTimeSlicer';
+import { createTimeSlicer } from '../../utils/createTimeSlicer';
 import type {
   AlertSource,
   BodyParser,

@@ -1,11 +1,11 @@
 import { sortBy, uniqBy } from 'es-toolkit';
 import { z } from 'zod';
-import type { Clock } from '../../device/clock';
 import { APP_VERSION } from '../../models/appVersion';
 import type { CatalogEntry } from '../../models/pack';
 import { readPackGuides } from '../../storage/queries/chunks';
 import { readDocument, writeDocument } from '../../storage/queries/documents';
 import { convertToBytes, convertToString } from '../../utils/bytes';
+import { createTimeSlicer } from '../../utils/createTimeSlicer';
 import type { Dependencies } from '../app/services';
 import { parseCatalog } from '../packs/catalog';
 import type { IndexableGuide } from './analyzeGuide';
@@ -14,6 +14,7 @@ import { INDEXING_LISTS } from './lexicon';
 import { SearchIndex, type IndexData } from './SearchIndex';
 
 const DOCUMENT_KEY = 'searchIndex';
+// A yield costs up to a frame on a phone, so short steps share one.
 const TIME_SLICE_MS = 24;
 
 // `data` is trusted once the fingerprint matches; validating it would cost as much as building it.
@@ -91,17 +92,6 @@ function computeFingerprint(
   );
 }
 
-/** A yield costs up to a frame on a phone, so short steps share one. */
-function createTimeSlicer(clock: Clock): () => Promise<void> {
-  let sliceStartTime = clock.getMonotonicTime();
-  return async () => {
-    if (clock.getMonotonicTime() - sliceStartTime >= TIME_SLICE_MS) {
-      await clock.yieldThread();
-      sliceStartTime = clock.getMonotonicTime();
-    }
-  };
-}
-
 /** Reads the stored index, or builds and stores it when the packs or the app have changed. */
 export async function loadIndex(
   dependencies: IndexDependencies,
@@ -130,7 +120,10 @@ export async function loadIndex(
         : listFallbackGuides(dependencies, entry)),
     );
   }
-  const data = await buildIndex(guides, createTimeSlicer(device.clock));
+  const data = await buildIndex(
+    guides,
+    createTimeSlicer(device.clock, TIME_SLICE_MS),
+  );
   if (!hasReadFailed) {
     // Not awaited, so that a full disk cannot withhold an answer.
     scope.runTask(() =>
